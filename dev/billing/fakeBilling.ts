@@ -1,0 +1,92 @@
+import type { BillingService, Entitlement, Offer, Plan } from '../../src/services/billing';
+import type { KeyValueStorage } from '../../src/services/storage';
+
+export const ENTITLEMENT_PRESETS = [
+  'free',
+  'trial',
+  'active',
+  'grace',
+  'expired',
+  'lifetime',
+] as const;
+export type EntitlementPreset = (typeof ENTITLEMENT_PRESETS)[number];
+
+export const BILLING_OUTCOMES = [
+  'purchased',
+  'cancelled',
+  'refused',
+  'unavailable',
+  'unreachable',
+] as const;
+export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+
+export interface FakeBilling extends BillingService {
+  setEntitlement(entitlement: EntitlementPreset | Entitlement): Promise<void>;
+}
+
+const STORAGE_KEY = 'dev.entitlement';
+const DAY_MS = 24 * 60 * 60 * 1000;
+const TRIAL_DAYS = 7;
+
+const OFFERS: Offer[] = [
+  { plan: 'monthly', priceEur: 1.99, trialDays: TRIAL_DAYS },
+  { plan: 'yearly', priceEur: 14.99, trialDays: TRIAL_DAYS },
+  { plan: 'lifetime', priceEur: 39.99, trialDays: 0 },
+];
+
+const DAYS_UNTIL_EXPIRY = { trial: TRIAL_DAYS, active: 30, grace: 3, expired: -1 };
+
+export function buildEntitlement(preset: EntitlementPreset, plan: Plan = 'monthly'): Entitlement {
+  if (preset === 'free') return { tier: 'free', plan: 'none', state: 'expired', expiresAt: null };
+  if (preset === 'lifetime') {
+    return { tier: 'premium', plan: 'lifetime', state: 'lifetime', expiresAt: null };
+  }
+  return {
+    tier: preset === 'expired' ? 'free' : 'premium',
+    plan,
+    state: preset,
+    expiresAt: new Date(Date.now() + DAYS_UNTIL_EXPIRY[preset] * DAY_MS).toISOString(),
+  };
+}
+
+/** `getOutcome` decides how the next call ends: `unreachable` rejects every method. */
+export function createFakeBilling(
+  storage: KeyValueStorage,
+  getOutcome: () => BillingOutcome,
+): FakeBilling {
+  function getReachableOutcome(): Exclude<BillingOutcome, 'unreachable'> {
+    const outcome = getOutcome();
+    if (outcome === 'unreachable') throw new Error('The fake billing service is unreachable');
+    return outcome;
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    getReachableOutcome();
+    const json = await storage.getItem(STORAGE_KEY);
+    return json === null ? buildEntitlement('free') : JSON.parse(json);
+  }
+
+  async function setEntitlement(value: EntitlementPreset | Entitlement): Promise<void> {
+    const entitlement = typeof value === 'string' ? buildEntitlement(value) : value;
+    await storage.setItem(STORAGE_KEY, JSON.stringify(entitlement));
+  }
+
+  return {
+    getEntitlement,
+    setEntitlement,
+    restore: getEntitlement,
+    async getOffers() {
+      getReachableOutcome();
+      return OFFERS;
+    },
+    async purchase(plan) {
+      const status = getReachableOutcome();
+      if (status !== 'purchased') return { status };
+      const isFirstPurchase = (await getEntitlement()).plan === 'none';
+      const subscriptionState = isFirstPurchase ? 'trial' : 'active';
+      const entitlement = buildEntitlement(plan === 'lifetime' ? plan : subscriptionState, plan);
+      await setEntitlement(entitlement);
+      return { status, entitlement };
+    },
+  };
+}
