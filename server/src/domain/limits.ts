@@ -9,3 +9,4 @@ export const MAX_COVER_EDGE_PIXELS = 1200;
 
 /** The most ids or items that one batch request carries. */
 export const MAX_BATCH_SIZE = 500;
+export const MAX_PRICE_BATCH_SIZE = 1000;

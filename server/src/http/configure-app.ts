@@ -1,0 +1,28 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import helmet from 'helmet';
+import { Logger } from 'nestjs-pino';
+import { type Config, configProvider } from '../config/config.js';
+
+const MAX_JSON_BODY_SIZE = '4mb';
+const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** Installs the Express middleware, for the server and its tests alike. */
+export function configureApp(app: NestExpressApplication): void {
+  const config = app.get<Config>(configProvider.KEY);
+  app.useLogger(app.get(Logger));
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  // Images are embedded by pages of other origins.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  if (config.CORS_ORIGINS.length > 0) {
+    app.enableCors({
+      origin: config.CORS_ORIGINS,
+      exposedHeaders: ['Retry-After'],
+      maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS,
+    });
+  }
+  app.use(compression());
+  app.use(cookieParser());
+  app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+}
