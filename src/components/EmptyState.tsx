@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { createStyles } from '../theme/createStyles';
+import { COVER_ASPECT_RATIO, radii } from '../theme/metrics';
+import { Icon, type IconGlyph } from './Icon';
+import { Text } from './Text';
+
+const CASE_WIDTH = 96;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+
+interface EmptyStateProps {
+  icon: IconGlyph;
+  title: string;
+  message?: string;
+  /** Buttons, stacked under the message. */
+  children?: ReactNode;
+}
+
+/** Fills the rest of a screen for its empty, offline and error states. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  const hasIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {hasIllustration ? (
+        <View style={styles.illustration}>
+          <View style={[styles.discCase, styles.leftCase]} />
+          <View style={[styles.discCase, styles.rightCase]} />
+          <View style={styles.discCase}>
+            <Icon glyph={icon} size={44} color="accent" />
+          </View>
+        </View>
+      ) : (
+        <Icon glyph={icon} size={40} color="accent" />
+      )}
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 32,
+    paddingVertical: 16,
+  },
+  illustration: { marginBottom: 32 },
+  discCase: {
+    width: CASE_WIDTH,
+    height: CASE_WIDTH / COVER_ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.cover,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.elevated,
+  },
+  leftCase: {
+    position: 'absolute',
+    top: 14,
+    left: -58,
+    opacity: 0.7,
+    transform: [{ rotate: '-12deg' }],
+  },
+  rightCase: {
+    position: 'absolute',
+    top: 14,
+    left: 58,
+    opacity: 0.7,
+    transform: [{ rotate: '12deg' }],
+  },
+  message: { maxWidth: 360 },
+  actions: { width: '100%', maxWidth: 360, gap: 10, marginTop: 14 },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Text } from './Text';
+
+interface FormFieldProps {
+  label: string;
+  error?: string;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A visible label above a control, and its error below. */
+export function FormField({ label, error, children, style }: FormFieldProps): ReactElement {
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      {children}
+      {error !== undefined && (
+        <Text role="alert" variant="small" color="error">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '../theme/createStyles';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../theme/metrics';
+
+/** The root of a screen. Inside the tabs, the insets leave out the edge that the tab bar covers. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** A scrolling column with the gutter, centered on a wide window. */
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.column, contentContainerStyle]}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: 20,
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+    paddingBottom: 24,
+  },
+}));

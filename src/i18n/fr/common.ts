@@ -1,0 +1,68 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof english> = {
+  back: 'Retour',
+  cancel: 'Annuler',
+  clear: 'Effacer',
+  close: 'Fermer',
+  delete: 'Supprimer',
+  done: 'Terminé',
+  edit: 'Modifier',
+  loading: 'Chargement',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  undo: 'Annuler',
+  view: 'Voir',
+  lockedLabel: '{{label}}, fonction Premium',
+  selectedLabel: '{{label}}, sélectionné',
+  saveFailed: 'Impossible d’enregistrer cette modification. Réessayez.',
+  seasons_one: 'Saison {{numbers}}',
+  seasons_other: 'Saisons {{numbers}}',
+  tabs: {
+    collection: 'Collection',
+    search: 'Recherche',
+    scan: 'Scanner',
+    stats: 'Stats',
+    settings: 'Réglages',
+  },
+  formats: { dvd: 'DVD', bluray: 'Blu-ray', uhd4k: '4K UHD' },
+  conditions: { new: 'Neuf', good: 'Bon', worn: 'Usé', damaged: 'Abîmé' },
+  mediaTypes: { movie: 'Film', tv: 'Série' },
+  genres: {
+    action: 'Action',
+    adventure: 'Aventure',
+    animation: 'Animation',
+    comedy: 'Comédie',
+    crime: 'Policier',
+    documentary: 'Documentaire',
+    drama: 'Drame',
+    family: 'Famille',
+    fantasy: 'Fantastique',
+    history: 'Histoire',
+    horror: 'Horreur',
+    music: 'Musique',
+    mystery: 'Mystère',
+    romance: 'Romance',
+    science_fiction: 'Science-fiction',
+    thriller: 'Thriller',
+    war: 'Guerre',
+    western: 'Western',
+  },
+  readOnly: {
+    title: 'Vous êtes hors ligne',
+    message:
+      'Vous pouvez toujours parcourir votre étagère et vérifier un code-barres. Pour ajouter ou modifier, il faut une connexion ou le mode hors ligne de Premium.',
+    offlineModeOffMessage:
+      'Vous pouvez toujours parcourir votre étagère et vérifier un code-barres. Activez le mode hors ligne pour ajouter et modifier sans connexion.',
+    getPremium: 'Obtenir le mode hors ligne',
+    turnOn: 'Activer le mode hors ligne',
+    dismiss: 'Plus tard',
+  },
+  recovery: {
+    title: 'Une erreur est survenue',
+    message:
+      'Votre collection est toujours sur cet appareil. Relancez l’application pour continuer.',
+    restart: 'Relancer',
+  },
+};

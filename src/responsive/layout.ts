@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native';
+
+const TABLET_MIN_SHORTEST_SIDE = 600;
+const TWO_PANE_MIN_WIDTH = 900;
+
+export interface Layout {
+  isTablet: boolean;
+  hasRail: boolean;
+  hasTwoPanes: boolean;
+}
+
+/** The window decides, not the device model, so that split view gets the phone layout. */
+export function getLayout(width: number, height: number): Layout {
+  const isTablet = Math.min(width, height) >= TABLET_MIN_SHORTEST_SIDE;
+  return {
+    isTablet,
+    hasRail: isTablet || width > height,
+    hasTwoPanes: isTablet && width >= TWO_PANE_MIN_WIDTH,
+  };
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  return getLayout(width, height);
+}
