@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.tabs.settings')} />
+    </Screen>
+  );
+}

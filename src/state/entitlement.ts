@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import type { Entitlement } from '../services/billing';
+
+export const FREE_ENTITLEMENT: Entitlement = {
+  tier: 'free',
+  plan: 'none',
+  state: 'expired',
+  expiresAt: null,
+};
+
+/** The last entitlement that billing reported. */
+export const entitlementStateSchema = z.object({
+  entitlement: z
+    .object({
+      tier: z.enum(['free', 'premium']),
+      plan: z.enum(['monthly', 'yearly', 'lifetime', 'none']),
+      state: z.enum(['trial', 'active', 'grace', 'expired', 'lifetime']),
+      expiresAt: z.string().nullable(),
+    })
+    .catch(FREE_ENTITLEMENT),
+});
+
+export type EntitlementState = z.infer<typeof entitlementStateSchema>;
