@@ -1,9 +1,11 @@
 import { Command } from 'commander';
+import { registerImportCommands } from './catalog-import/import.command.js';
 import { unwrapQueryError } from './database/errors.js';
 import { registerMigrateCommand } from './database/migrate.command.js';
 
 const program = new Command('cinerayon').description('Cinérayon staff jobs');
 registerMigrateCommand(program);
+registerImportCommands(program);
 
 try {
   await program.parseAsync();

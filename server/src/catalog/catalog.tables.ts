@@ -35,6 +35,8 @@ export const titles = pgTable(
     popularity: doublePrecision('popularity').notNull().default(0),
     /** When the row was last read from TMDB. */
     fetchedAt: timestamp('fetched_at', { withTimezone: true }),
+    /** The columns whose values came from TMDB, and so expire. The others came from an import. */
+    tmdbColumns: text('tmdb_columns').array().notNull().default([]),
   },
   (table) => [uniqueIndex('titles_tmdb_id_media_type_key').on(table.tmdbId, table.mediaType)],
 );

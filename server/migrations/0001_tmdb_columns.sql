@@ -1,0 +1,1 @@
+ALTER TABLE "titles" ADD COLUMN "tmdb_columns" text[] DEFAULT '{}' NOT NULL;
