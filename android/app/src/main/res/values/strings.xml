@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Cinerayon</string>
+    <string name="app_name">Cinérayon</string>
 </resources>
