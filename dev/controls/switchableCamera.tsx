@@ -1,0 +1,58 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { CameraService, CameraViewProps } from '../../src/services/camera';
+import type { DevSettingsStore } from './devSettings';
+import { SimulatedCameraView } from './SimulatedCameraView';
+
+const FRAMES_PER_SAMPLE = 5;
+
+export interface SwitchableCamera extends CameraService {
+  /** Puts `code` in the next frames that the camera delivers. */
+  scanBarcode(code: string): void;
+}
+
+/** Adds sample barcodes and the `camera` setting to the host's camera, or simulates a missing one. */
+export function createSwitchableCamera(
+  host: CameraService,
+  settings: DevSettingsStore,
+): SwitchableCamera {
+  const isDenied = (): boolean => settings.getState().camera === 'denied';
+  let sampleFrames: string[][] = [];
+
+  function CameraView(props: CameraViewProps): ReactElement | null {
+    const { isActive, onFrame, onUnavailable } = props;
+    const isMissing = useStore(settings, ({ camera }) => camera === 'missing');
+    const [hasHostCamera, setHasHostCamera] = useState(true);
+
+    useEffect(() => {
+      if (isMissing) onUnavailable();
+    }, [isMissing, onUnavailable]);
+
+    useEffect(() => {
+      if (!isActive) return undefined;
+      // Frames left over from a finished scan would repeat it when the camera resumes.
+      return () => {
+        if (sampleFrames.length < FRAMES_PER_SAMPLE) sampleFrames = [];
+      };
+    }, [isActive]);
+
+    if (isMissing) return null;
+    const View = hasHostCamera ? host.CameraView : SimulatedCameraView;
+    return (
+      <View
+        {...props}
+        onFrame={(codes) => onFrame(sampleFrames.shift() ?? codes)}
+        onUnavailable={() => setHasHostCamera(false)}
+      />
+    );
+  }
+
+  return {
+    CameraView,
+    getPermission: async () => (isDenied() ? 'denied' : host.getPermission()),
+    requestPermission: async () => (isDenied() ? 'denied' : host.requestPermission()),
+    scanBarcode(code) {
+      sampleFrames = Array.from({ length: FRAMES_PER_SAMPLE }, () => [code]);
+    },
+  };
+}

@@ -1,0 +1,43 @@
+:root {
+  color-scheme: dark light;
+  background: light-dark(#f7f7fa, #0a0a0c);
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll indicators take no width, and its text fields draw no focus ring. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+.dev-panel-handle {
+  position: fixed;
+  top: 38%;
+  right: 0;
+  padding: 10px 2px;
+  border: 0;
+  border-radius: 6px 0 0 6px;
+  background: #1f66c1;
+  color: #fff;
+  font: 11px 'GeistMono-Regular';
+  writing-mode: vertical-rl;
+  cursor: pointer;
+}
