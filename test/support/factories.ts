@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { computeCheckDigit } from '../../server/src/domain/barcode';
-import type { components } from '../../src/api/schema.generated';
-
-export type Edition = components['schemas']['Edition'];
-export type IncludedTitle = components['schemas']['IncludedTitle'];
-export type Title = components['schemas']['Title'];
+import type { Edition, IncludedTitle, Title } from '../../src/api/types';
 
 let nextSerialNumber = 1;
 

@@ -2,7 +2,7 @@ import { normalizeBarcode } from '../../../server/src/domain/barcode';
 import { MAX_BATCH_SIZE } from '../../../server/src/domain/limits';
 import { normalizeText } from '../../../server/src/domain/text';
 import { GENRES } from '../../../server/src/domain/vocabulary';
-import type { Edition, Title } from '../factories';
+import type { Edition, Title } from '../../../src/api/types';
 import { buildErrorResponse, type RouteHandler, type Router } from './router';
 
 const DEFAULT_PAGE_SIZE = 30;

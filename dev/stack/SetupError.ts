@@ -1,0 +1,2 @@
+/** A problem of the developer's machine. Its one-line message says what to do. */
+export class SetupError extends Error {}

@@ -1,0 +1,102 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import type { Ports } from './ports';
+import { createDatabaseIfMissing } from './postgres';
+import { runNode, startNodeServer } from './processes';
+import { seedCatalog, startCoverServer } from './seed';
+import {
+  assertServerInstalled,
+  buildServerCommand,
+  buildServerIfOutdated,
+  runServerCli,
+} from './server';
+
+const VITE_CLI_PATH = 'node_modules/vite/bin/vite.js';
+
+export interface StackOptions {
+  databaseUrl: string;
+  /** The address that the servers listen on. */
+  host: string;
+  ports: Ports;
+  /** Holds the server's files and the prepared seed. */
+  dataDirectory: string;
+  /** `development` reloads the preview on each edit; `production` serves a build, which loads faster. */
+  previewMode: 'development' | 'production';
+  serverOverrides?: NodeJS.Dict<string>;
+}
+
+export interface StackUrls {
+  apiUrl: string;
+  previewUrl: string;
+}
+
+async function startApi(options: StackOptions, resources: AsyncDisposableStack): Promise<void> {
+  const { databaseUrl, host, ports, dataDirectory } = options;
+  const serverEnvironment = {
+    DATABASE_URL: databaseUrl,
+    HOST: host,
+    PORT: String(ports.api),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    IMAGE_CACHE_DIRECTORY: path.join(dataDirectory, 'image-cache'),
+    ...options.serverOverrides,
+  };
+  await buildServerIfOutdated();
+  await runServerCli(['migrate'], serverEnvironment);
+  resources.use(await startCoverServer(ports.covers));
+
+  const coverOrigin = `http://127.0.0.1:${ports.covers}`;
+  const command = buildServerCommand(['dist/main.js'], serverEnvironment);
+  await seedCatalog({ coverOrigin, outputDirectory: dataDirectory, serverEnvironment });
+  await startNodeServer(command, `http://${host}:${ports.api}/health`, resources);
+}
+
+async function startPreview(
+  { host, ports, dataDirectory, previewMode }: StackOptions,
+  { apiUrl, previewUrl }: StackUrls,
+  resources: AsyncDisposableStack,
+): Promise<void> {
+  const commonArgs = ['dev/preview', '--logLevel', 'warn'];
+  const outputArgs = ['--outDir', path.join(dataDirectory, 'preview')];
+  if (previewMode === 'production') {
+    await runNode({
+      args: [VITE_CLI_PATH, 'build', ...commonArgs, ...outputArgs, '--emptyOutDir'],
+    });
+  }
+  const modeArgs = previewMode === 'production' ? ['preview', ...outputArgs] : ['dev'];
+  const args = [
+    VITE_CLI_PATH,
+    ...modeArgs,
+    ...commonArgs,
+    '--host',
+    host,
+    '--port',
+    String(ports.preview),
+  ];
+  await startNodeServer({ args, environment: { PREVIEW_API_URL: apiUrl } }, previewUrl, resources);
+}
+
+/**
+ * Starts the seeded API and the preview, for `npm run dev` and the browser tests. Disposing of
+ * `resources` stops whatever has started, also after a failure.
+ */
+export async function startStack(
+  options: StackOptions,
+  resources: AsyncDisposableStack,
+): Promise<StackUrls> {
+  const { databaseUrl, host, ports, dataDirectory } = options;
+  assertServerInstalled();
+  await createDatabaseIfMissing(databaseUrl);
+  await mkdir(dataDirectory, { recursive: true });
+
+  const urls = {
+    apiUrl: `http://${host}:${ports.api}`,
+    previewUrl: `http://${host}:${ports.preview}/preview/`,
+  };
+  // Both must settle before a failure is thrown, or the other could start a process after cleanup.
+  const results = await Promise.allSettled([
+    startApi(options, resources),
+    startPreview(options, urls, resources),
+  ]);
+  for (const result of results) if (result.status === 'rejected') throw result.reason;
+  return urls;
+}

@@ -1,0 +1,5 @@
+import { defineScene } from '../support/browser/scenes';
+
+defineScene('first launch', {}, async ({ capture }) => {
+  await capture('first-launch');
+});
