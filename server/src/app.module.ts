@@ -10,6 +10,7 @@ import { HealthModule } from './health/health.module.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createLoggerOptions } from './http/logger-options.js';
 import { ValidationPipe } from './http/validation.pipe.js';
+import { ImagesModule } from './images/images.module.js';
 import { PricesModule } from './prices/prices.module.js';
 import { SearchModule } from './search/search.module.js';
 
@@ -30,6 +31,7 @@ import { SearchModule } from './search/search.module.js';
     CatalogModule,
     SearchModule,
     PricesModule,
+    ImagesModule,
   ],
   providers: [
     { provide: APP_FILTER, useClass: ErrorFilter },

@@ -8,7 +8,7 @@ import { titles } from './catalog.tables.js';
 
 export type TitleDetails = Omit<Title, 'editions'>;
 
-export const titleSummaryColumns = {
+const titleSummaryColumns = {
   id: titles.id,
   title: titles.title,
   originalTitle: titles.originalTitle,
@@ -18,9 +18,7 @@ export const titleSummaryColumns = {
 };
 
 /** Replaces the poster's source URL with its path on this API. */
-export function withPosterPath<Row extends { id: string; posterUrl: string | null }>(
-  row: Row,
-): Row {
+function withPosterPath<Row extends { id: string; posterUrl: string | null }>(row: Row): Row {
   return { ...row, posterUrl: getImagePath('titles', row.id, row.posterUrl) };
 }
 

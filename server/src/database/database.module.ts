@@ -14,6 +14,8 @@ const STATEMENT_TIMEOUT_MS = 30_000;
         createDatabase(config.DATABASE_URL, {
           max: config.DATABASE_POOL_SIZE,
           statement_timeout: STATEMENT_TIMEOUT_MS,
+          // Compiling takes longer than any of the API's queries.
+          options: '-c jit=off',
         }),
     },
   ],

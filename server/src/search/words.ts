@@ -1,0 +1,44 @@
+import { MAX_TITLE_LENGTH } from '../domain/limits.js';
+import { normalizeText } from '../domain/text.js';
+
+// Normalization can lengthen a text many times over, and index entries have a size limit.
+const MAX_WORD_LENGTH = 64;
+const MAX_WORD_COUNT = 60;
+const MAX_JOINED_PART_COUNT = 8;
+
+const ROMAN_NUMERALS = ['ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
+const DIGIT_BY_ROMAN_NUMERAL = new Map(
+  ROMAN_NUMERALS.map((numeral, index) => [numeral, `${index + 2}`]),
+);
+
+/** Returns the normalized words of `text`, which hold only letters and digits. */
+export function splitWords(text: string): string[] {
+  const words = normalizeText(text).split(' ', MAX_WORD_COUNT).filter(Boolean);
+  return words.map((word) => word.slice(0, MAX_WORD_LENGTH));
+}
+
+/** Returns what two spellings of one whole title share: "Spider-Man" and "spiderman" are equal. */
+export function getTitleKey(text: string): string {
+  return splitWords(text).join('').slice(0, MAX_TITLE_LENGTH);
+}
+
+/** Returns every word by which a user may look for `title`, without duplicates. */
+export function getIndexWords(title: string): string[] {
+  const words = title.split(/\s+/).flatMap((token) => joinAdjacentParts(splitWords(token)));
+  const digits = words.flatMap((word) => DIGIT_BY_ROMAN_NUMERAL.get(word) ?? []);
+  const conjunctions = title.includes('&') ? ['et', 'and'] : [];
+  return [...new Set([...words, ...digits, ...conjunctions])];
+}
+
+/** Users leave out hyphens, apostrophes and dots: "Spider-Man" gives spider, man and spiderman. */
+function joinAdjacentParts(parts: string[]): string[] {
+  return parts.flatMap((_part, start) => {
+    const run = parts.slice(start, start + MAX_JOINED_PART_COUNT);
+    return run.map((_, index) =>
+      run
+        .slice(0, index + 1)
+        .join('')
+        .slice(0, MAX_WORD_LENGTH),
+    );
+  });
+}
