@@ -6,6 +6,9 @@ const MAX_WORD_LENGTH = 64;
 const MAX_WORD_COUNT = 60;
 const MAX_JOINED_PART_COUNT = 8;
 
+// Joined, "d'une" and "l'une" would fill the results for "dune" and "lune".
+const MISLEADING_JOINS = new Set(['d une', 'l une']);
+
 const ROMAN_NUMERALS = ['ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
 const DIGIT_BY_ROMAN_NUMERAL = new Map(
   ROMAN_NUMERALS.map((numeral, index) => [numeral, `${index + 2}`]),
@@ -32,6 +35,7 @@ export function getIndexWords(title: string): string[] {
 
 /** Users leave out hyphens, apostrophes and dots: "Spider-Man" gives spider, man and spiderman. */
 function joinAdjacentParts(parts: string[]): string[] {
+  if (MISLEADING_JOINS.has(parts.join(' '))) return parts;
   return parts.flatMap((_part, start) => {
     const run = parts.slice(start, start + MAX_JOINED_PART_COUNT);
     return run.map((_, index) =>
