@@ -1,8 +1,9 @@
 import type { SqlDatabase } from '../services/storage';
 import { collectionSchema } from './migrations/001-collection';
+import { syncSchema } from './migrations/002-sync';
 
 /** The schema version is the number of migrations applied. A released migration never changes. */
-export const MIGRATIONS: string[][] = [collectionSchema];
+export const MIGRATIONS: string[][] = [collectionSchema, syncSchema];
 
 /** Each migration commits with its version number, so an interrupted one runs again in full. */
 export async function migrateDatabase(

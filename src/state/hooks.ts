@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { AppServices } from '../services/types';
 import type { Preferences } from './preferences';
 import { useRuntime } from './RuntimeProvider';
+import type { Session } from './session';
 import type { Toast } from './toasts';
 
 export function useServices(): AppServices {
@@ -12,6 +13,11 @@ export function useServices(): AppServices {
 
 export function useIsOnline(): boolean {
   return useStore(useRuntime().connectivityStore, (state) => state.isOnline);
+}
+
+/** Returns the signed-in account, or null. */
+export function useAccount(): Session['account'] | null {
+  return useStore(useRuntime().sessionStore, (state) => state.session?.account ?? null);
 }
 
 /** Like useState, for one stored preference. */

@@ -8,6 +8,7 @@ import type { AppServices } from '../services/types';
 import { type EntitlementState, entitlementStateSchema } from './entitlement';
 import { loadPersistedStore } from './persistedStore';
 import { type Preferences, preferencesSchema } from './preferences';
+import { loadSessionStore, type SessionState } from './session';
 import type { ToastState } from './toasts';
 
 /** The objects that live as long as the app does. Nothing is a module-level singleton. */
@@ -18,6 +19,7 @@ export interface Runtime {
   queryClient: QueryClient;
   preferencesStore: StoreApi<Preferences>;
   entitlementStore: StoreApi<EntitlementState>;
+  sessionStore: StoreApi<SessionState>;
   connectivityStore: StoreApi<{ isOnline: boolean }>;
   toastStore: StoreApi<ToastState>;
 }
@@ -40,13 +42,15 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
     services.connectivity.getIsOnline(),
     migrateDatabase(services.database),
   ]);
+  const database = createDatabase(services.database);
   return {
     services,
     api: createApiClient(services),
-    database: createDatabase(services.database),
+    database,
     queryClient: createQueryClient(),
     preferencesStore,
     entitlementStore,
+    sessionStore: await loadSessionStore(services, database),
     connectivityStore: createStore(() => ({ isOnline })),
     toastStore: createStore<ToastState>(() => ({ toast: null })),
   };
