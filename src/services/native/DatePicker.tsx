@@ -2,18 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { parseCalendarDate, toCalendarDate } from '../../lib/calendarDate';
 import type { DatePickerProps } from '../device';
-
-/** The picker works in the device's time zone. Noon exists on every day, unlike midnight. */
-function parseCalendarDate(calendarDate: string): Date {
-  return new Date(`${calendarDate}T12:00:00`);
-}
-
-function formatCalendarDate(date: Date): string {
-  const month = String(date.getMonth() + 1).padStart(2, '0');
-  const day = String(date.getDate()).padStart(2, '0');
-  return `${date.getFullYear()}-${month}-${day}`;
-}
 
 export function DatePicker({
   value,
@@ -31,7 +21,7 @@ export function DatePicker({
     callbacksRef.current = { onSelect, onDismiss };
   });
   const handleValueChange = useCallback(
-    (_event: unknown, date: Date) => callbacksRef.current.onSelect(formatCalendarDate(date)),
+    (_event: unknown, date: Date) => callbacksRef.current.onSelect(toCalendarDate(date)),
     [],
   );
   const handleDismiss = useCallback(() => callbacksRef.current.onDismiss(), []);
