@@ -5,7 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  '@formatjs',
+  '@sentry/react-native',
   '@noble',
   'lucide-react-native',
   'uuid',

@@ -3,4 +3,5 @@ import './setExpoEnvironment';
 // Installs standard URL and URLSearchParams classes now, and not when the first cover renders.
 import 'expo';
 import 'react-native-get-random-values';
-import './setUpPluralRules';
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
