@@ -21,7 +21,7 @@ interface OptionListProps<Value> {
 }
 
 /** A single choice among rows, with a check mark on the selected one. */
-export function OptionList<Value extends string | null>({
+export function OptionList<Value>({
   label,
   options,
   value,

@@ -15,7 +15,7 @@ export type CollectionRoutes = DetailRoutes & {
 };
 
 export type SearchRoutes = DetailRoutes & {
-  Search: { barcode?: string } | undefined;
+  Search: { barcode?: string; text?: string } | undefined;
 };
 
 export type ScanRoutes = DetailRoutes & {

@@ -1,4 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
 import { GUTTER } from '../theme/metrics';
+import { useLayout } from './layout';
 
 export const GRID_GAP = 12;
 
@@ -20,4 +23,8 @@ export function getCoverGrid(width: number, isTablet: boolean, fontScale: number
     Math.floor(availableWidth / (minCoverWidth + GRID_GAP)),
   );
   return { columnCount, coverWidth: availableWidth / columnCount - GRID_GAP };
+}
+
+export function useCoverGrid(width: number): CoverGrid {
+  return getCoverGrid(width, useLayout().isTablet, useWindowDimensions().fontScale);
 }

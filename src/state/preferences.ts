@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { NO_FILTERS, SORT_DIRECTIONS, SORT_KEYS } from '../database/listing';
 import { CONDITIONS, FORMATS, GENRES } from '../lib/domain';
 
 export const preferencesSchema = z.object({
@@ -10,8 +11,8 @@ export const preferencesSchema = z.object({
   lastFormat: z.enum(FORMATS).nullable().catch(null),
   collectionSort: z
     .object({
-      key: z.enum(['title', 'added', 'year', 'format']),
-      direction: z.enum(['ascending', 'descending']),
+      key: z.enum(SORT_KEYS),
+      direction: z.enum(SORT_DIRECTIONS),
     })
     .catch({ key: 'title', direction: 'ascending' }),
   collectionFilters: z
@@ -21,7 +22,7 @@ export const preferencesSchema = z.object({
       favorite: z.boolean(),
       watched: z.boolean().nullable(),
     })
-    .catch({ format: null, genre: null, favorite: false, watched: null }),
+    .catch(NO_FILTERS),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,1 +1,3 @@
 export { common } from './common';
+export { collection } from './collection';
+export { editionDetail } from './editionDetail';

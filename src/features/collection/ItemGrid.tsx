@@ -1,0 +1,114 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CoverTileRow } from '../../components/CoverTile';
+import { findInitialOffset, type ListingQuery } from '../../database/listing';
+import { useCoverGrid } from '../../responsive/coverGrid';
+import { useRuntime } from '../../state/RuntimeProvider';
+import { GUTTER } from '../../theme/metrics';
+import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from './AlphabetIndex';
+import { ItemTile } from './ItemTile';
+
+const MIN_ITEM_COUNT_FOR_INDEX = 24;
+
+interface ItemGridProps {
+  query: ListingQuery;
+  itemCount: number;
+  width: number;
+  selectedItemId: string | null;
+  onOpenItem: (itemId: string) => void;
+}
+
+/**
+ * The list holds only row numbers, and each tile reads its own page from SQLite. So any position
+ * is one query away, whatever the size of the collection.
+ */
+export function ItemGrid({
+  query,
+  itemCount,
+  width,
+  selectedItemId,
+  onOpenItem,
+}: ItemGridProps): ReactElement {
+  const { database, services } = useRuntime();
+  const listRef = useRef<FlashListRef<number>>(null);
+  const firstVisibleItemIndex = useRef(0);
+  useScrollToTop(listRef);
+
+  const hasIndex = query.sort.key === 'title' && itemCount >= MIN_ITEM_COUNT_FOR_INDEX;
+  const gridWidth = hasIndex ? width + GUTTER - ALPHABET_INDEX_WIDTH : width;
+  const { columnCount, coverWidth } = useCoverGrid(gridWidth);
+  const rowCount = Math.ceil(itemCount / columnCount);
+  const rowIndexes = useMemo(
+    () => Array.from({ length: rowCount }, (_, index) => index),
+    [rowCount],
+  );
+
+  useEffect(() => {
+    firstVisibleItemIndex.current = 0;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function scrollToItem(itemIndex: number): void {
+    const index = Math.min(Math.floor(itemIndex / columnCount), rowCount - 1);
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  function scrollToInitial(initial: string): void {
+    findInitialOffset(database, query, initial).then(scrollToItem, (error: unknown) =>
+      services.crashReporter.reportError(error, 'findInitialOffset'),
+    );
+  }
+
+  function renderRow({ item: rowIndex }: { item: number }): ReactElement {
+    const firstIndex = rowIndex * columnCount;
+    return (
+      <CoverTileRow>
+        {Array.from({ length: Math.min(columnCount, itemCount - firstIndex) }, (_, columnIndex) => (
+          <ItemTile
+            key={columnIndex}
+            query={query}
+            index={firstIndex + columnIndex}
+            width={coverWidth}
+            selectedItemId={selectedItemId}
+            onOpen={onOpenItem}
+          />
+        ))}
+      </CoverTileRow>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        // A rotation changes what each row holds, so the list starts again at the same item.
+        key={columnCount}
+        ref={listRef}
+        data={rowIndexes}
+        renderItem={renderRow}
+        onLoad={() => {
+          if (firstVisibleItemIndex.current > 0) scrollToItem(firstVisibleItemIndex.current);
+        }}
+        onScroll={() => {
+          firstVisibleItemIndex.current =
+            (listRef.current?.getFirstVisibleIndex() ?? 0) * columnCount;
+        }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={!hasIndex}
+        contentContainerStyle={styles.content}
+      />
+      {hasIndex && (
+        <AlphabetIndex
+          isReversed={query.sort.direction === 'descending'}
+          onSelect={scrollToInitial}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: 8 } });

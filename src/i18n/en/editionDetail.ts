@@ -1,0 +1,20 @@
+export const editionDetail = {
+  addFavorite: 'Add to favorites',
+  removeFavorite: 'Remove from favorites',
+  paid: 'You paid',
+  noPrice: 'No price entered',
+  condition: 'Condition',
+  watched: 'Watched',
+  notes: 'Notes',
+  barcode: 'Barcode',
+  publisher: 'Publisher',
+  region: 'Region',
+  released: 'Released',
+  added: 'Added',
+  contents: 'In this case',
+  deleteTitle: 'Delete “{{title}}”?',
+  deleteMessage_one: 'It leaves your collection, with its notes, price and photo.',
+  deleteMessage_other:
+    'All {{count}} copies leave your collection, with their notes, price and photo.',
+  deleted: '{{title}} deleted',
+};
