@@ -3,16 +3,22 @@ import { ConfigModule } from '@nestjs/config';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { minutes, ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
 import { LoggerModule } from 'nestjs-pino';
+import { AccountModule } from './account/account.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { BillingModule } from './billing/billing.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
 import { type Config, configProvider } from './config/config.js';
+import { CoversModule } from './covers/covers.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
+import { HousekeepingModule } from './housekeeping/housekeeping.module.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createLoggerOptions } from './http/logger-options.js';
 import { ValidationPipe } from './http/validation.pipe.js';
 import { ImagesModule } from './images/images.module.js';
 import { PricesModule } from './prices/prices.module.js';
 import { SearchModule } from './search/search.module.js';
+import { SyncModule } from './sync/sync.module.js';
 
 @Module({
   imports: [
@@ -32,6 +38,12 @@ import { SearchModule } from './search/search.module.js';
     SearchModule,
     PricesModule,
     ImagesModule,
+    AuthModule,
+    AccountModule,
+    SyncModule,
+    CoversModule,
+    BillingModule,
+    HousekeepingModule,
   ],
   providers: [
     { provide: APP_FILTER, useClass: ErrorFilter },

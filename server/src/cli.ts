@@ -1,11 +1,17 @@
 import { Command } from 'commander';
+import { registerDeleteAccountCommand } from './account/delete-account.command.js';
+import { registerGrantEntitlementCommand } from './billing/grant-entitlement.command.js';
 import { registerImportCommands } from './catalog-import/import.command.js';
 import { unwrapQueryError } from './database/errors.js';
 import { registerMigrateCommand } from './database/migrate.command.js';
+import { registerRotateSyncEpochCommand } from './sync/rotate-sync-epoch.command.js';
 
 const program = new Command('cinerayon').description('Cinérayon staff jobs');
 registerMigrateCommand(program);
 registerImportCommands(program);
+registerGrantEntitlementCommand(program);
+registerDeleteAccountCommand(program);
+registerRotateSyncEpochCommand(program);
 
 try {
   await program.parseAsync();

@@ -3,11 +3,19 @@ import { registerAs } from '@nestjs/config';
 import { z } from 'zod';
 
 const EXAMPLE_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/cinerayon';
+const EXAMPLE_SMTP_URL = 'smtp://127.0.0.1:2525';
+const EXAMPLE_MAIL_FROM = 'Cinérayon <no-reply@cinerayon.test>';
+const EXAMPLE_AUTH_SECRET = 'example-auth-secret-for-local-use-only';
+const EXAMPLE_BILLING_WEBHOOK_SECRET = 'ExampleBillingSecretForLocalUse0';
 
-const originListSchema = z
-  .string()
-  .transform((list) => list.split(',').map((origin) => origin.trim()))
-  .pipe(z.array(z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin)));
+const MIN_SECRET_LENGTH = 32;
+
+const commaListSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const priceSchema = z.coerce.number().positive().multipleOf(0.01);
+
+const originListSchema = commaListSchema.pipe(
+  z.array(z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin)),
+);
 
 /** Every variable is described in `.env.example`. */
 const configSchema = z
@@ -22,10 +30,34 @@ const configSchema = z
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
     IMAGE_CACHE_DIRECTORY: z.string().default('.data/image-cache'),
+    COVER_DIRECTORY: z.string().default('.data/covers'),
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).default(EXAMPLE_SMTP_URL),
+    MAIL_FROM: z.string().includes('@').default(EXAMPLE_MAIL_FROM),
+    AUTH_SECRET: z.string().min(MIN_SECRET_LENGTH).default(EXAMPLE_AUTH_SECRET),
+    AUTH_REDIRECT_URIS: commaListSchema
+      .pipe(z.array(z.url()))
+      .default(['cinerayon://auth/callback']),
+    SIGN_IN_CODES_PER_EMAIL_PER_HOUR: z.coerce.number().int().min(1).default(5),
+    SIGN_IN_CODES_PER_CLIENT_PER_HOUR: z.coerce.number().int().min(1).default(60),
+    BILLING_WEBHOOK_SECRET: z
+      .base64()
+      .min(MIN_SECRET_LENGTH)
+      .default(EXAMPLE_BILLING_WEBHOOK_SECRET),
+    MONTHLY_PRICE_EUR: priceSchema.default(1.99),
+    YEARLY_PRICE_EUR: priceSchema.default(14.99),
+    LIFETIME_PRICE_EUR: priceSchema.default(39.99),
+    TRIAL_DAYS: z.coerce.number().int().min(0).default(7),
   })
   .superRefine((config, context) => {
     if (config.NODE_ENV !== 'production') return;
-    const exampleSecrets = { DATABASE_URL: EXAMPLE_DATABASE_URL };
+    const exampleSecrets = {
+      DATABASE_URL: EXAMPLE_DATABASE_URL,
+      SMTP_URL: EXAMPLE_SMTP_URL,
+      MAIL_FROM: EXAMPLE_MAIL_FROM,
+      AUTH_SECRET: EXAMPLE_AUTH_SECRET,
+      BILLING_WEBHOOK_SECRET: EXAMPLE_BILLING_WEBHOOK_SECRET,
+    };
     for (const [name, exampleValue] of Object.entries(exampleSecrets)) {
       if (config[name as keyof typeof exampleSecrets] !== exampleValue) continue;
       context.addIssue({

@@ -4,8 +4,13 @@ import cookieParser from 'cookie-parser';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { type Config, configProvider } from '../config/config.js';
+import { MAX_COVER_BYTES } from '../domain/limits.js';
+import { createAssetRouter } from '../pages/assets.js';
+import { createPageHeaders } from '../pages/page-headers.js';
+import { createRawBodyParser } from './raw-body.js';
 
 const MAX_JSON_BODY_SIZE = '4mb';
+const MAX_BILLING_EVENT_BYTES = 16 * 1024;
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 /** Installs the Express middleware, for the server and its tests alike. */
@@ -24,5 +29,9 @@ export function configureApp(app: NestExpressApplication): void {
   }
   app.use(compression());
   app.use(cookieParser());
+  app.use('/assets', createAssetRouter());
+  app.use(['/auth/sign-in', '/auth/code', '/web'], createPageHeaders(config));
+  app.use('/covers', createRawBodyParser(MAX_COVER_BYTES));
+  app.use('/billing/events', createRawBodyParser(MAX_BILLING_EVENT_BYTES));
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
 }

@@ -9,6 +9,7 @@ import {
 import type { Response } from 'express';
 import { isConnectionError, unwrapQueryError } from '../database/errors.js';
 import { ApiError, type ErrorBody } from './api-error.js';
+import { logError } from './log-error.js';
 
 /** Turns every thrown value into `{ code, message }`. */
 @Catch()
@@ -18,16 +19,17 @@ export class ErrorFilter implements ExceptionFilter {
   catch(exception: unknown, host: ArgumentsHost): void {
     const cause = unwrapQueryError(exception);
     const error = toApiError(cause);
-    if (error.getStatus() >= 500) {
-      // The stack only: a database error's other fields can quote the values of a row.
-      this.logger.error({ code: error.code, stack: cause instanceof Error ? cause.stack : null });
-    }
+    if (error.getStatus() >= 500) logError(this.logger, error.code, cause);
 
     const response = host.switchToHttp().getResponse<Response>();
     if (response.headersSent) {
       response.destroy();
       return;
     }
+    this.sendError(response, error);
+  }
+
+  protected sendError(response: Response, error: ApiError): void {
     const body: ErrorBody = { code: error.code, message: error.message };
     response.status(error.getStatus()).type('json').set('Cache-Control', 'no-store').json(body);
   }

@@ -23,6 +23,7 @@ export async function createTestApp(
     LOG_LEVEL: 'silent',
     DATABASE_URL: environment.DATABASE_URL ?? (await createTestDatabase()),
     IMAGE_CACHE_DIRECTORY: join(dataDirectory, 'image-cache'),
+    COVER_DIRECTORY: join(dataDirectory, 'covers'),
     ...environment,
   });
   const builder = Test.createTestingModule({ imports: [AppModule] })
