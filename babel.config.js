@@ -5,8 +5,9 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     // Only these two variables are inlined, so no secret of the build machine reaches a bundle.
     [
+      // Pinned to 0.4: the older 6.x releases ignore `include`.
       'transform-inline-environment-variables',
-      { include: ['CINERAYON_API_URL', 'CINERAYON_SENTRY_DSN'] },
+      { include: ['CINERAYON_SENTRY_DSN', 'CINERAYON_API_URL'] },
     ],
     // The worklets plugin must be last.
     'react-native-worklets/plugin',

@@ -5,7 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  '@sentry/react-native',
+  '@sentry',
   '@noble',
   'lucide-react-native',
   'uuid',

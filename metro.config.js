@@ -15,7 +15,7 @@ function createDirectoryPattern(directory) {
 
 const config = mergeConfig(defaultConfig, {
   // Babel inlines these values, and Metro's cache key does not cover the environment.
-  cacheVersion: [process.env.CINERAYON_API_URL, process.env.CINERAYON_SENTRY_DSN].join(' '),
+  cacheVersion: [process.env.CINERAYON_API_URL, process.env.CINERAYON_SENTRY_DSN].join('|'),
   resolver: {
     blockList: [defaultConfig.resolver.blockList ?? []]
       .flat()
