@@ -3,7 +3,7 @@ import { removeDuplicates } from '../lib/arrays';
 import { getTitleSortKey, normalizeText } from '../lib/domain';
 import type { SqlStatement, SqlValue } from '../services/storage';
 import type { Database } from './database';
-import { getEditionNames } from './editionNames';
+import { getStoredNameKeys } from './editionNames';
 import { buildInserts, buildInStatements, queryIn } from './statements';
 
 /** A list column holds `|a|b|`, so that `instr(column, '|a|')` tests membership. */
@@ -46,7 +46,7 @@ export function buildSaveEditions(editions: Edition[]): SqlStatement[] {
     edition.includedTitles.map((title) => ({ title_id: title.titleId, edition_id: edition.id })),
   );
   const nameRows = uniqueEditions.flatMap((edition) =>
-    getEditionNames(edition).map((name) => ({ name, edition_id: edition.id })),
+    getStoredNameKeys(edition).map((name) => ({ name, edition_id: edition.id })),
   );
   return [
     ...buildInStatements('DELETE FROM edition_titles WHERE edition_id IN', ids),

@@ -9,3 +9,17 @@ export function splitIntoChunks<Value>(values: readonly Value[], chunkSize: numb
 export function removeDuplicates<Value>(values: readonly Value[]): Value[] {
   return [...new Set(values)];
 }
+
+export function groupBy<Value, Key>(
+  values: readonly Value[],
+  getKey: (value: Value) => Key,
+): Map<Key, Value[]> {
+  const groups = new Map<Key, Value[]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
+  }
+  return groups;
+}

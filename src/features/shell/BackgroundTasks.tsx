@@ -1,10 +1,14 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../state/hooks';
+import { useCoverCleanup } from '../item-form/personalCovers';
+import { useTitleCacheUpdates } from '../ownership/useTitleCache';
 
 /** Runs the work that belongs to no screen. Each task is a hook in its own feature. */
 export function BackgroundTasks(): null {
   const { splashScreen } = useServices();
   useEffect(() => splashScreen.hide(), [splashScreen]);
+  useTitleCacheUpdates();
+  useCoverCleanup();
   return null;
 }

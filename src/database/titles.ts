@@ -1,0 +1,87 @@
+import type { Edition, Title } from '../api/types';
+import type { SqlStatement } from '../services/storage';
+import type { Database } from './database';
+import { buildSaveEditions, parseEditionRow } from './editions';
+import { buildInserts, queryIn } from './statements';
+
+type TitleDocument = Omit<Title, 'editions'> & { editionIds: string[] };
+
+function toTitleDocument({ editions, ...title }: Title): TitleDocument {
+  return { ...title, editionIds: editions.map((edition) => edition.id) };
+}
+
+/** Returns the statements that store `titles` and all their editions, dated `fetchedAt`. */
+export function buildSaveTitles(titles: Title[], fetchedAt = new Date()): SqlStatement[] {
+  const rows = titles.map((title) => ({
+    id: title.id,
+    fetched_at: fetchedAt.toISOString(),
+    document: JSON.stringify(toTitleDocument(title)),
+  }));
+  return [
+    ...buildSaveEditions(titles.flatMap((title) => title.editions)),
+    ...buildInserts('INSERT OR REPLACE INTO titles', rows),
+  ];
+}
+
+export function saveTitles(database: Database, titles: Title[]): Promise<void> {
+  return database.write(buildSaveTitles(titles), 'download');
+}
+
+/** Returns the stored catalog editions that include any of the titles. */
+export async function findEditionsOfTitles(
+  database: Database,
+  titleIds: string[],
+): Promise<Edition[]> {
+  const rows = await queryIn<{ document: string }>(
+    database,
+    `SELECT DISTINCT document FROM edition_titles JOIN editions ON editions.id = edition_id
+    WHERE source = 'catalog' AND title_id IN`,
+    titleIds,
+  );
+  return rows.map(parseEditionRow);
+}
+
+/** Returns the title as the API last sent it, or null when it was never stored. */
+export async function findTitle(database: Database, id: string): Promise<Title | null> {
+  const [row] = await database.query<{ document: string }>(
+    'SELECT document FROM titles WHERE id = ?',
+    [id],
+  );
+  if (row === undefined) return null;
+
+  const { editionIds, ...title } = JSON.parse(row.document) as TitleDocument;
+  const editions = await findEditionsOfTitles(database, [id]);
+  return {
+    ...title,
+    editions: editionIds.flatMap((editionId) => editions.filter(({ id }) => id === editionId)),
+  };
+}
+
+/**
+ * Returns the ids of the owned titles that are not stored, and with `fetchedBefore` also of those
+ * stored before that time.
+ */
+export async function findMissingTitleIds(
+  database: Database,
+  fetchedBefore = new Date(0),
+): Promise<string[]> {
+  const rows = await database.query<{ titleId: string }>(
+    `SELECT DISTINCT link.title_id AS titleId FROM collection_items AS item
+    JOIN edition_titles AS link ON link.edition_id = item.edition_id
+    LEFT JOIN titles ON titles.id = link.title_id
+    WHERE item.deleted_at IS NULL AND (titles.id IS NULL OR titles.fetched_at < ?)`,
+    [fetchedBefore.toISOString()],
+  );
+  return rows.map((row) => row.titleId);
+}
+
+/** Returns the ids of the owned catalog editions that the catalog had not linked to a title. */
+export async function findUnlinkedEditionIds(database: Database): Promise<string[]> {
+  const rows = await database.query<{ id: string }>(
+    `SELECT DISTINCT editions.id AS id FROM collection_items AS item
+    JOIN editions ON editions.id = item.edition_id
+    WHERE item.deleted_at IS NULL AND source = 'catalog'
+      AND NOT EXISTS (SELECT 1 FROM edition_titles WHERE edition_id = editions.id)`,
+  );
+  return rows.map((row) => row.id);
+}
