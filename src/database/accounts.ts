@@ -1,6 +1,8 @@
 import type { SqlStatement } from '../services/storage';
 import type { Database } from './database';
 
+const ACCOUNT_TABLES = ['item_conflicts', 'deferred_items', 'accounts'];
+
 const SIGN_OUT: SqlStatement[] = [
   { sql: 'DELETE FROM signed_in_account' },
   { sql: 'UPDATE collection_items SET is_hidden = 0 WHERE is_hidden = 1' },
@@ -29,7 +31,7 @@ export function markSignedOut(database: Database, statements: SqlStatement[] = [
 
 /** Returns the statements that remove everything of an account from this device. */
 export function buildRemoveAccount(userId: string): SqlStatement[] {
-  const tables = ['collection_items', 'item_conflicts', 'deferred_items', 'accounts'];
+  const tables = ['collection_items', ...ACCOUNT_TABLES];
   const unusedManualEditionIds = `SELECT id FROM editions WHERE source = 'manual'
     AND id NOT IN (SELECT edition_id FROM collection_items)`;
   return [
@@ -38,6 +40,22 @@ export function buildRemoveAccount(userId: string): SqlStatement[] {
     { sql: `DELETE FROM edition_names WHERE edition_id IN (${unusedManualEditionIds})` },
     { sql: `DELETE FROM editions WHERE id IN (${unusedManualEditionIds})` },
   ];
+}
+
+/** Returns the statements that turn a deleted account's items into items of no account. */
+export function buildDetachAccount(userId: string): SqlStatement[] {
+  return [
+    'DELETE FROM collection_items WHERE user_id = ? AND deleted_at IS NOT NULL',
+    // A hidden item of no account can have the same edition. IGNORE keeps both.
+    `UPDATE OR IGNORE collection_items
+      SET user_id = NULL, sync_state = 'local', personal_cover_key = NULL WHERE user_id = ?`,
+    ...ACCOUNT_TABLES.map((table) => `DELETE FROM ${table} WHERE user_id = ?`),
+  ].map((sql) => ({ sql, params: [userId] }));
+}
+
+/** The account's next sync then pulls all of its items again. */
+export function buildClearCursor(userId: string): SqlStatement {
+  return { sql: 'UPDATE accounts SET cursor = NULL WHERE user_id = ?', params: [userId] };
 }
 
 export async function getCursor(database: Database, userId: string): Promise<string | null> {

@@ -32,6 +32,7 @@ function toEditionRow(edition: Edition): Record<string, SqlValue> {
     year: edition.year,
     formats: toListColumn(edition.includedFormats),
     genres: toListColumn(edition.genres),
+    cover_url: edition.coverUrl,
     sort_title: getTitleSortKey(edition.title),
     search_text: buildSearchText(edition),
     document: JSON.stringify(edition),

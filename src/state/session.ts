@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { markSignedOut } from '../database/accounts';
 import type { Database } from '../database/database';
 import { getSignedInUserId } from '../database/signedInAccount';
-import { parseStoredJson } from '../lib/json';
+import { parseJsonAs } from '../lib/json';
 import type { KeyValueStorage } from '../services/storage';
 import type { AppServices } from '../services/types';
 
@@ -21,10 +21,12 @@ export type Session = z.infer<typeof sessionSchema>;
 export interface SessionState {
   /** Null when signed out. A renewal replaces it, so watch `account.id` to detect a sign-in. */
   session: Session | null;
+  /** True when the last session ended because the API refused its token. */
+  wasRefused: boolean;
 }
 
 async function readSession(secureStorage: KeyValueStorage): Promise<Session | null> {
-  return parseStoredJson(await secureStorage.getItem(SESSION_KEY), sessionSchema);
+  return parseJsonAs(await secureStorage.getItem(SESSION_KEY), sessionSchema);
 }
 
 /** For services that are created before the runtime. Returns null when signed out. */
@@ -49,14 +51,15 @@ export async function loadSessionStore(
   { secureStorage, crashReporter }: Pick<AppServices, 'secureStorage' | 'crashReporter'>,
   database: Database,
 ): Promise<StoreApi<SessionState>> {
+  const store = createStore<SessionState>(() => ({ session: null, wasRefused: false }));
   const userId = await getSignedInUserId(database);
   try {
     const session = await readSession(secureStorage);
-    if (session?.account.id === userId) return createStore<SessionState>(() => ({ session }));
-    if (session !== null) await removeStoredSession(secureStorage);
+    if (session?.account.id === userId) store.setState({ session });
+    else if (session !== null) await removeStoredSession(secureStorage);
   } catch (error) {
     crashReporter.reportError(error, 'readSession');
   }
-  if (userId !== null) await markSignedOut(database);
-  return createStore<SessionState>(() => ({ session: null }));
+  if (userId !== null && store.getState().session === null) await markSignedOut(database);
+  return store;
 }

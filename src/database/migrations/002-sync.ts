@@ -12,6 +12,14 @@ export const syncSchema: string[] = [
   // Saving the item inserts its row again, which sets the flag back to 0.
   'ALTER TABLE collection_items ADD COLUMN is_resent INTEGER NOT NULL DEFAULT 0',
 
+  // Each sync looks for these rows, and almost always finds none.
+  'CREATE INDEX collection_items_hidden ON collection_items (user_id) WHERE is_hidden = 1',
+  `CREATE INDEX collection_items_missing_cover ON collection_items (personal_cover_key)
+    WHERE personal_cover_key IS NOT NULL AND personal_cover_path IS NULL`,
+
+  // Offline mode lists the covers to store without parsing every document.
+  'ALTER TABLE editions ADD COLUMN cover_url TEXT',
+
   // `document` is the losing OwnedItem as JSON, and `item_id` the item that it lost to.
   `CREATE TABLE item_conflicts (
     id TEXT PRIMARY KEY NOT NULL,
