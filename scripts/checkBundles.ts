@@ -6,7 +6,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { findForbiddenSources } from './findForbiddenSources';
+import { findForbiddenSources, type IndexSourceMap } from './findForbiddenSources';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_ANDROID_BYTECODE_BYTES = 9_500_000;
@@ -31,16 +31,14 @@ function buildBundle(platform: string): string {
       `--sourcemap-output=${bundlePath}.map`,
       ...process.argv.slice(2),
     ],
-    { stdio: 'inherit', env: { CINERAYON_API_URL: 'https://api.example.com', ...process.env } },
+    { stdio: 'inherit', env: { ...process.env, CINERAYON_API_URL: 'https://api.example.com' } },
   );
   return bundlePath;
 }
 
 function checkSources(bundlePath: string): void {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
-  const forbiddenSources = findForbiddenSources(sources, process.cwd());
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as IndexSourceMap;
+  const forbiddenSources = findForbiddenSources(sourceMap, process.cwd());
   if (forbiddenSources.length > 0) {
     throw new Error(`${bundlePath} must not contain: ${forbiddenSources.join(', ')}`);
   }

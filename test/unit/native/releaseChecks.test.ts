@@ -41,17 +41,21 @@ describe('validateReleaseSettings', () => {
 });
 
 describe('findForbiddenSources', () => {
+  function buildSourceMap(source: string) {
+    return { sections: [{ map: { sources: [`/app/${source}`] } }] };
+  }
+
   test.each(['dev/index.tsx', 'test/support/fixtures.ts', 'server/src/main.ts'])(
     'reports %s',
     (source) => {
-      expect(findForbiddenSources([`/app/${source}`], '/app')).toEqual([source]);
+      expect(findForbiddenSources(buildSourceMap(source), '/app')).toEqual([source]);
     },
   );
 
   test.each(['src/App.tsx', 'server/src/domain/barcode.ts', 'node_modules/library/dev/index.js'])(
     'allows %s',
     (source) => {
-      expect(findForbiddenSources([`/app/${source}`], '/app')).toEqual([]);
+      expect(findForbiddenSources(buildSourceMap(source), '/app')).toEqual([]);
     },
   );
 });
