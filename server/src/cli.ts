@@ -5,10 +5,12 @@ import { registerImportCommands } from './catalog-import/import.command.js';
 import { unwrapQueryError } from './database/errors.js';
 import { registerMigrateCommand } from './database/migrate.command.js';
 import { registerRotateSyncEpochCommand } from './sync/rotate-sync-epoch.command.js';
+import { registerRefreshTitlesCommand } from './tmdb/refresh-titles.command.js';
 
 const program = new Command('cinerayon').description('Cinérayon staff jobs');
 registerMigrateCommand(program);
 registerImportCommands(program);
+registerRefreshTitlesCommand(program);
 registerGrantEntitlementCommand(program);
 registerDeleteAccountCommand(program);
 registerRotateSyncEpochCommand(program);

@@ -6,7 +6,7 @@ import type pg from 'pg';
  */
 export async function changeCatalog<Result>(
   pool: pg.Pool,
-  isDryRun: boolean,
+  { isDryRun }: { isDryRun: boolean },
   change: (client: pg.ClientBase) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();

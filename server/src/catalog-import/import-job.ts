@@ -85,7 +85,7 @@ export async function runImportJob<Column extends string>(
     dates.verifyOrder();
   }
 
-  const counts = await changeCatalog(pool, isDryRun, (client) =>
+  const counts = await changeCatalog(pool, { isDryRun }, (client) =>
     job.load({ client, readRows, onRejectedRow, onWarning, onProgress: listener.onProgress }),
   );
   return { ...totals, ...counts };
