@@ -7,6 +7,7 @@ import { AccountModule } from './account/account.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { BillingModule } from './billing/billing.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
+import { CollectionImportModule } from './collection-import/collection-import.module.js';
 import { type Config, configProvider } from './config/config.js';
 import { CoversModule } from './covers/covers.module.js';
 import { DatabaseModule } from './database/database.module.js';
@@ -37,6 +38,7 @@ import { SyncModule } from './sync/sync.module.js';
     CatalogModule,
     SearchModule,
     PricesModule,
+    CollectionImportModule,
     ImagesModule,
     AuthModule,
     AccountModule,

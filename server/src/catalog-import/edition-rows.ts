@@ -5,7 +5,13 @@ import {
   parseCaseTitle,
 } from '../csv/parse-case-title.js';
 import { parseFormats, parseGenres, parseMediaType, sortFormats } from '../csv/parse-labels.js';
-import { parseBarcode, parseHttpUrl, parseSeasonNumbers, parseYear } from '../csv/parse-values.js';
+import {
+  parseBarcode,
+  parseHttpUrl,
+  parseSeasonNumbers,
+  parseYear,
+  sortSeasonNumbers,
+} from '../csv/parse-values.js';
 import { MAX_TITLE_LENGTH } from '../domain/limits.js';
 import { normalizeText } from '../domain/text.js';
 import type { Format, Genre, MediaType } from '../domain/vocabulary.js';
@@ -127,8 +133,7 @@ function getBoxSetNames(rows: StagedEdition[], editionName: string | null): Case
 
   const baseNames = new Set(titles.map((title) => normalizeText(parseCaseTitle(title).baseName)));
   if (baseNames.size === 1) {
-    const seasonNumbers = [...new Set(rows.flatMap((row) => row.season_numbers))];
-    seasonNumbers.sort((a, b) => a - b);
+    const seasonNumbers = sortSeasonNumbers(rows.flatMap((row) => row.season_numbers));
     const title = formatSeasonTitle(parseCaseTitle(firstTitle).baseName, seasonNumbers);
     return { title, edition_name: editionName };
   }

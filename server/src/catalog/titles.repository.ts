@@ -8,7 +8,7 @@ import { titles } from './catalog.tables.js';
 
 export type TitleDetails = Omit<Title, 'editions'>;
 
-const titleSummaryColumns = {
+export const titleSummaryColumns = {
   id: titles.id,
   title: titles.title,
   originalTitle: titles.originalTitle,
@@ -18,7 +18,9 @@ const titleSummaryColumns = {
 };
 
 /** Replaces the poster's source URL with its path on this API. */
-function withPosterPath<Row extends { id: string; posterUrl: string | null }>(row: Row): Row {
+export function withPosterPath<Row extends { id: string; posterUrl: string | null }>(
+  row: Row,
+): Row {
   return { ...row, posterUrl: getImagePath('titles', row.id, row.posterUrl) };
 }
 

@@ -20,7 +20,7 @@ const CARDINALS = 'one two three four five six seven eight nine ten eleven twelv
 const ORDINALS =
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
 
-const START = String.raw`(?:^|[\s,:–—(\[-]+)`;
+const START = String.raw`(?:^|[\s,:–—(\[-]{1,6})`;
 const END = String.raw`[)\]]?$`;
 const FORMAT_WORD = String.raw`(?:blu[- ]?ray(?: 3d)?|dvd|4k|uhd|ultra hd)`;
 const SEASON_LIST = String.raw`\d{1,2}(?:\s*(?:[-–,&+]|à|a|to|et|and)\s*\d{1,2})*`;

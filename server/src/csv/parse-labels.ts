@@ -3,27 +3,37 @@ import type { Condition, Format, Genre, MediaType } from '../domain/vocabulary.j
 import { createInvalidValueError } from './csv-errors.js';
 import { splitList } from './parse-values.js';
 
+function indexLabels<Key extends string>(labels: Record<Key, readonly string[]>): Map<string, Key> {
+  const keys = Object.keys(labels) as Key[];
+  return new Map(
+    keys.flatMap((key) => [key, ...labels[key]].map((label) => [normalizeText(label), key])),
+  );
+}
+
 /** Returns a parser that accepts each key of `labels` and the labels listed under it. */
 export function createLabelParser<Key extends string>(
   labels: Record<Key, readonly string[]>,
 ): (text: string) => Key {
-  const keys = Object.keys(labels) as Key[];
-  const keysByLabel = new Map(
-    keys.flatMap((key) => [key, ...labels[key]].map((label) => [normalizeText(label), key])),
-  );
+  const keysByLabel = indexLabels(labels);
   return (text) => {
     const key = keysByLabel.get(text) ?? keysByLabel.get(normalizeText(text));
-    if (key === undefined) throw createInvalidValueError(`one of ${keys.join(', ')}`, text);
-    return key;
+    if (key) return key;
+    throw createInvalidValueError(`one of ${Object.keys(labels).join(', ')}`, text);
   };
 }
 
-export const MEDIA_TYPE_LABELS: Record<MediaType, readonly string[]> = {
+const MEDIA_TYPE_LABELS: Record<MediaType, readonly string[]> = {
   movie: ['movies', 'film', 'films', 'long métrage'],
   tv: ['série', 'series', 'série TV', 'série télévisée', 'TV series', 'TV show'],
 };
+const MEDIA_TYPES_BY_LABEL = indexLabels(MEDIA_TYPE_LABELS);
 
 export const parseMediaType = createLabelParser(MEDIA_TYPE_LABELS);
+
+/** Returns null for a label that names no media type. */
+export function findMediaType(text: string): MediaType | null {
+  return MEDIA_TYPES_BY_LABEL.get(normalizeText(text)) ?? null;
+}
 
 export const parseCondition = createLabelParser<Condition>({
   new: ['neuf', 'neuve', 'comme neuf', 'sous blister', 'scellé', 'like new', 'mint', 'sealed'],

@@ -1,11 +1,10 @@
 import { stripVTControlCharacters } from 'node:util';
 import { normalizeBarcode } from '../domain/barcode.js';
-import { MAX_PRICE_CENTS, MAX_YEAR, MIN_YEAR } from '../domain/limits.js';
+import { MAX_PRICE_CENTS, MAX_SEASON_NUMBER, MAX_YEAR, MIN_YEAR } from '../domain/limits.js';
 import { CellError, createInvalidValueError } from './csv-errors.js';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const MAX_URL_LENGTH = 2000;
-const MAX_SEASON_NUMBER = 99;
 
 /** Returns `text` on one line, with composed accents and no control characters. */
 export function parseText(text: string, maxLength: number): string {
@@ -98,12 +97,21 @@ export function parseHttpUrl(text: string): string {
 
 /** Reads `2`, `1|2`, `1, 2 et 3`, `1-3` and `1 à 3` as a sorted list. */
 export function parseSeasonNumbers(text: string): number[] {
-  const seasonNumbers = splitList(text, /[|,&+]|\bet\b|\band\b/i).flatMap((part) => {
+  const seasonNumbers: number[] = [];
+  for (const part of splitList(text, /[|,&+]|\bet\b|\band\b/i)) {
     const [first = 0, last = first, ...rest] = part
       .split(/[-–àa]|to/i)
       .map((bound) => parseInteger(bound, 0, MAX_SEASON_NUMBER));
     if (last < first || rest.length > 0) throw createInvalidValueError('an ascending range', part);
-    return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
-  });
+    for (let number = first; number <= last; number += 1) seasonNumbers.push(number);
+    if (seasonNumbers.length > MAX_SEASON_NUMBER) {
+      throw createInvalidValueError(`at most ${MAX_SEASON_NUMBER} seasons`, text);
+    }
+  }
+  return sortSeasonNumbers(seasonNumbers);
+}
+
+/** Returns the distinct `seasonNumbers`, ascending. */
+export function sortSeasonNumbers(seasonNumbers: readonly number[]): number[] {
   return [...new Set(seasonNumbers)].sort((a, b) => a - b);
 }
