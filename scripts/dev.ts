@@ -28,7 +28,7 @@ async function startServers(resources: AsyncDisposableStack): Promise<void> {
   const ports = await checkConfiguredPorts(host, environment);
 
   console.log('Building the server and loading the seed catalog…');
-  const { apiUrl, previewUrl } = await startStack(
+  const { apiUrl, realApiUrl, inboxUrl, previewUrl } = await startStack(
     {
       databaseUrl: getConfiguredDatabaseUrl(),
       host,
@@ -38,7 +38,13 @@ async function startServers(resources: AsyncDisposableStack): Promise<void> {
     },
     resources,
   );
-  const urlsByLabel: Record<string, string> = { 'App preview': previewUrl, API: apiUrl };
+  const urlsByLabel: Record<string, string> = {
+    'App preview': previewUrl,
+    'Web access': `${apiUrl}/web`,
+    'Test logins': `${apiUrl}/auth/sign-in`,
+    'SMTP inbox': inboxUrl,
+    API: realApiUrl,
+  };
 
   if (flags.metro) {
     urlsByLabel.Metro = `http://${host}:${ports.metro}`;

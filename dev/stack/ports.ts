@@ -2,7 +2,15 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { SetupError } from './SetupError';
 
-export const DEFAULT_PORTS = { api: 3000, covers: 3001, preview: 5173, metro: 8081 };
+export const DEFAULT_PORTS = {
+  api: 3000,
+  covers: 3001,
+  fakeAuth: 3002,
+  inbox: 3003,
+  smtp: 2525,
+  preview: 5173,
+  metro: 8081,
+};
 
 export type Ports = Record<keyof typeof DEFAULT_PORTS, number>;
 

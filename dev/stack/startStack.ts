@@ -1,5 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { startFakeAuthServer } from '../fake-auth/fakeAuthServer';
+import { startSmtpInbox } from '../smtp-inbox/smtpInbox';
 import type { Ports } from './ports';
 import { createDatabaseIfMissing } from './postgres';
 import { runNode, startNodeServer } from './processes';
@@ -26,11 +29,47 @@ export interface StackOptions {
 }
 
 export interface StackUrls {
+  /** The address that the app uses: the fake auth server, which is a proxy to `realApiUrl`. */
   apiUrl: string;
+  realApiUrl: string;
+  inboxUrl: string;
   previewUrl: string;
 }
 
-async function startApi(options: StackOptions, resources: AsyncDisposableStack): Promise<void> {
+/** Starts the SMTP inbox and the fake auth server, and returns the API settings that they need. */
+async function startSignInServers(
+  { host, ports }: StackOptions,
+  { realApiUrl, previewUrl }: StackUrls,
+  resources: AsyncDisposableStack,
+): Promise<NodeJS.Dict<string>> {
+  const inbox = await startSmtpInbox({ smtpPort: ports.smtp, httpPort: ports.inbox });
+  resources.defer(inbox.close);
+
+  const billingSecret = randomBytes(32).toString('base64');
+  const fakeAuth = await startFakeAuthServer({
+    host,
+    port: ports.fakeAuth,
+    apiUrl: realApiUrl,
+    inboxUrl: inbox.url,
+    billingSecret,
+  });
+  resources.defer(fakeAuth.close);
+
+  return {
+    SMTP_URL: inbox.smtpUrl,
+    BILLING_WEBHOOK_SECRET: billingSecret,
+    AUTH_REDIRECT_URIS: `cinerayon://auth/callback,${previewUrl}auth-callback.html`,
+    // Every test login asks for codes, and all requests come from the proxy's address.
+    SIGN_IN_CODES_PER_EMAIL_PER_HOUR: '10000',
+    SIGN_IN_CODES_PER_CLIENT_PER_HOUR: '10000',
+  };
+}
+
+async function startApi(
+  options: StackOptions,
+  urls: StackUrls,
+  resources: AsyncDisposableStack,
+): Promise<void> {
   const { databaseUrl, host, ports, dataDirectory } = options;
   const serverEnvironment = {
     DATABASE_URL: databaseUrl,
@@ -38,6 +77,9 @@ async function startApi(options: StackOptions, resources: AsyncDisposableStack):
     PORT: String(ports.api),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     IMAGE_CACHE_DIRECTORY: path.join(dataDirectory, 'image-cache'),
+    COVER_DIRECTORY: path.join(dataDirectory, 'covers'),
+    PUBLIC_URL: urls.realApiUrl,
+    ...(await startSignInServers(options, urls, resources)),
     ...options.serverOverrides,
   };
   await buildServerIfOutdated();
@@ -76,7 +118,7 @@ async function startPreview(
 }
 
 /**
- * Starts the seeded API and the preview, for `npm run dev` and the browser tests. Disposing of
+ * Starts the seeded API, its stand-ins and the preview, for `npm run dev` and the browser tests. Disposing of
  * `resources` stops whatever has started, also after a failure.
  */
 export async function startStack(
@@ -89,12 +131,14 @@ export async function startStack(
   await mkdir(dataDirectory, { recursive: true });
 
   const urls = {
-    apiUrl: `http://${host}:${ports.api}`,
+    apiUrl: `http://${host}:${ports.fakeAuth}`,
+    realApiUrl: `http://${host}:${ports.api}`,
+    inboxUrl: `http://127.0.0.1:${ports.inbox}`,
     previewUrl: `http://${host}:${ports.preview}/preview/`,
   };
   // Both must settle before a failure is thrown, or the other could start a process after cleanup.
   const results = await Promise.allSettled([
-    startApi(options, resources),
+    startApi(options, urls, resources),
     startPreview(options, urls, resources),
   ]);
   for (const result of results) if (result.status === 'rejected') throw result.reason;

@@ -1,5 +1,13 @@
-import { sql } from 'drizzle-orm';
-import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { type NotNull, sql } from 'drizzle-orm';
+import {
+  bigint,
+  index,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 export const users = pgTable(
   'users',
@@ -26,7 +34,7 @@ export const users = pgTable(
 export type User = typeof users.$inferSelect;
 
 /** A column whose row is removed with the account. */
-export function createUserIdColumn() {
+export function createUserIdColumn(): NotNull<PgUUIDBuilderInitial<'user_id'>> {
   return uuid('user_id')
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
