@@ -1,5 +1,7 @@
+import { applyExpiry } from '../../src/features/billing/entitlementRules';
 import type { BillingService, Entitlement, Offer, Plan } from '../../src/services/billing';
 import type { KeyValueStorage } from '../../src/services/storage';
+import { FREE_ENTITLEMENT } from '../../src/state/entitlement';
 
 export const ENTITLEMENT_PRESETS = [
   'free',
@@ -21,7 +23,7 @@ export const BILLING_OUTCOMES = [
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 export interface FakeBilling extends BillingService {
-  setEntitlement(entitlement: EntitlementPreset | Entitlement): Promise<void>;
+  setEntitlement(entitlement: EntitlementPreset | Entitlement): Promise<Entitlement>;
 }
 
 const STORAGE_KEY = 'dev.entitlement';
@@ -37,15 +39,16 @@ const OFFERS: Offer[] = [
 const DAYS_UNTIL_EXPIRY = { trial: TRIAL_DAYS, active: 30, grace: 3, expired: -1 };
 
 export function buildEntitlement(preset: EntitlementPreset, plan: Plan = 'monthly'): Entitlement {
-  if (preset === 'free') return { tier: 'free', plan: 'none', state: 'expired', expiresAt: null };
+  if (preset === 'free') return FREE_ENTITLEMENT;
   if (preset === 'lifetime') {
     return { tier: 'premium', plan: 'lifetime', state: 'lifetime', expiresAt: null };
   }
+  const dayCount = preset === 'active' && plan === 'yearly' ? 365 : DAYS_UNTIL_EXPIRY[preset];
   return {
     tier: preset === 'expired' ? 'free' : 'premium',
     plan,
     state: preset,
-    expiresAt: new Date(Date.now() + DAYS_UNTIL_EXPIRY[preset] * DAY_MS).toISOString(),
+    expiresAt: new Date(Date.now() + dayCount * DAY_MS).toISOString(),
   };
 }
 
@@ -63,12 +66,13 @@ export function createFakeBilling(
   async function getEntitlement(): Promise<Entitlement> {
     getReachableOutcome();
     const json = await storage.getItem(STORAGE_KEY);
-    return json === null ? buildEntitlement('free') : JSON.parse(json);
+    return json === null ? FREE_ENTITLEMENT : applyExpiry(JSON.parse(json), Date.now());
   }
 
-  async function setEntitlement(value: EntitlementPreset | Entitlement): Promise<void> {
+  async function setEntitlement(value: EntitlementPreset | Entitlement): Promise<Entitlement> {
     const entitlement = typeof value === 'string' ? buildEntitlement(value) : value;
     await storage.setItem(STORAGE_KEY, JSON.stringify(entitlement));
+    return entitlement;
   }
 
   return {
@@ -85,8 +89,7 @@ export function createFakeBilling(
       const isFirstPurchase = (await getEntitlement()).plan === 'none';
       const subscriptionState = isFirstPurchase ? 'trial' : 'active';
       const entitlement = buildEntitlement(plan === 'lifetime' ? plan : subscriptionState, plan);
-      await setEntitlement(entitlement);
-      return { status, entitlement };
+      return { status, entitlement: await setEntitlement(entitlement) };
     },
   };
 }

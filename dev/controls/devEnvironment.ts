@@ -2,6 +2,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Entitlement } from '../../src/services/billing';
 import type { AppServices } from '../../src/services/types';
 import { createPlaceholderAdSlot } from '../ads/placeholderAdSlot';
+import { linkBillingToAccount } from '../billing/accountBilling';
 import { createFakeBilling, type EntitlementPreset } from '../billing/fakeBilling';
 import { loadDevSettings, type DevSettings, type DevSettingsStore } from './devSettings';
 import { fillSampleCollection } from './sampleCollection';
@@ -31,14 +32,15 @@ export async function createDevEnvironment(host: HostServices): Promise<DevEnvir
   const settings = await loadDevSettings(host.settingsStorage);
   const launchCount = createStore(() => 0);
   const camera = createSwitchableCamera(host.camera, settings);
-  const billing = createFakeBilling(host.settingsStorage, () => {
+  const connectedHost = { ...host, ...createSwitchableNetwork(host, settings) };
+  const store = createFakeBilling(host.settingsStorage, () => {
     const { network, billingOutcome } = settings.getState();
     return network === 'offline' ? 'unreachable' : billingOutcome;
   });
+  const billing = linkBillingToAccount(store, connectedHost);
   const useAdState = (): DevSettings['adState'] => useStore(settings, ({ adState }) => adState);
   const services: AppServices = {
-    ...host,
-    ...createSwitchableNetwork(host, settings),
+    ...connectedHost,
     camera,
     billing,
     AdSlot: createPlaceholderAdSlot(useAdState),

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '../components/Screen';
+import { AdBanner } from '../features/ads/AdBanner';
 import { CollectionBrowser } from '../features/collection/CollectionBrowser';
 import { useFind } from '../features/collection/useFind';
 import { useListedItem, useListingQuery } from '../features/collection/useListing';
@@ -43,6 +44,7 @@ export function CollectionScreen({
           selectedItemId={paneItem?.id ?? null}
           onOpenItem={openItem}
         />
+        <AdBanner placement="collection" />
       </Screen>
       {paneItem && (
         <View style={styles.detailPane}>

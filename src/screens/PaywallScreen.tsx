@@ -1,14 +1,12 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
-import { ScreenHeader } from '../components/ScreenHeader';
+import { Paywall } from '../features/billing/Paywall';
+import type { RootRoutes } from '../navigation/routes';
 
-export function PaywallScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <ScreenHeader title={t('common.tabs.settings')} />
-    </Screen>
-  );
+export function PaywallScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootRoutes, 'Paywall'>): ReactElement {
+  return <Paywall feature={route.params?.feature} onClose={navigation.goBack} />;
 }

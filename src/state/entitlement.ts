@@ -21,4 +21,11 @@ export const entitlementStateSchema = z.object({
     .catch(FREE_ENTITLEMENT),
 });
 
+export interface EntitlementRefreshState {
+  /** Whether billing has answered, or failed to, since launch. */
+  hasRefreshed: boolean;
+  /** Grows with each refresh and purchase, so that a late answer can be told from the latest. */
+  revision: number;
+}
+
 export type EntitlementState = z.infer<typeof entitlementStateSchema>;

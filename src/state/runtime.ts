@@ -5,7 +5,11 @@ import { type ApiClient, createApiClient } from '../api/client';
 import { createDatabase, type Database } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
 import type { AppServices } from '../services/types';
-import { type EntitlementState, entitlementStateSchema } from './entitlement';
+import {
+  type EntitlementRefreshState,
+  type EntitlementState,
+  entitlementStateSchema,
+} from './entitlement';
 import { loadPersistedStore } from './persistedStore';
 import { type Preferences, preferencesSchema } from './preferences';
 import { loadSessionStore, type SessionState } from './session';
@@ -19,6 +23,7 @@ export interface Runtime {
   queryClient: QueryClient;
   preferencesStore: StoreApi<Preferences>;
   entitlementStore: StoreApi<EntitlementState>;
+  entitlementRefreshStore: StoreApi<EntitlementRefreshState>;
   sessionStore: StoreApi<SessionState>;
   connectivityStore: StoreApi<{ isOnline: boolean }>;
   toastStore: StoreApi<ToastState>;
@@ -51,6 +56,10 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
     preferencesStore,
     entitlementStore,
     sessionStore: await loadSessionStore(services, database),
+    entitlementRefreshStore: createStore<EntitlementRefreshState>(() => ({
+      hasRefreshed: false,
+      revision: 0,
+    })),
     connectivityStore: createStore(() => ({ isOnline })),
     toastStore: createStore<ToastState>(() => ({ toast: null })),
   };

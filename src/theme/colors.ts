@@ -78,3 +78,5 @@ export function getTitleGradient(title: string): string {
   for (const character of title) hue = (hue * 31 + character.charCodeAt(0)) % 360;
   return `linear-gradient(160deg, hsl(${hue}, 44%, 29%), hsl(${(hue + 24) % 360}, 46%, 11%))`;
 }
+
+export const BRAND_GRADIENT = 'linear-gradient(135deg, #7450f0, #3d8bfd)';

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../state/hooks';
+import { useEntitlementRefresh } from '../billing/useEntitlementRefresh';
 import { useCoverCleanup } from '../item-form/personalCovers';
 import { useTitleCacheUpdates } from '../ownership/useTitleCache';
 
@@ -10,5 +11,6 @@ export function BackgroundTasks(): null {
   useEffect(() => splashScreen.hide(), [splashScreen]);
   useTitleCacheUpdates();
   useCoverCleanup();
+  useEntitlementRefresh();
   return null;
 }

@@ -1,3 +1,5 @@
 export { common } from './common';
 export { collection } from './collection';
 export { editionDetail } from './editionDetail';
+export { ads } from './ads';
+export { paywall } from './paywall';
