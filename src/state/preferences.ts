@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { NO_FILTERS, SORT_DIRECTIONS, SORT_KEYS } from '../database/listing';
 import { CONDITIONS, FORMATS, GENRES } from '../lib/domain';
+import { NO_SEARCH_FILTERS, searchFiltersSchema } from './searchFilters';
 
 export const preferencesSchema = z.object({
   appearance: z.enum(['system', 'dark', 'light']).catch('system'),
@@ -23,6 +24,8 @@ export const preferencesSchema = z.object({
       watched: z.boolean().nullable(),
     })
     .catch(NO_FILTERS),
+  searchFilters: searchFiltersSchema.catch(NO_SEARCH_FILTERS),
+  recentSearches: z.array(z.string()).catch([]),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,0 +1,43 @@
+import type { titleDetail as english } from '../en/titleDetail';
+import type { Translation } from '../translation';
+
+export const titleDetail: Translation<typeof english> = {
+  runtimeMinutes: '{{minutes}} min',
+  runtimeHours: '{{hours}} h {{minutes}}',
+  seasonCount_one: '{{count}} saison',
+  seasonCount_other: '{{count}} saisons',
+  more: 'Plus',
+  less: 'Moins',
+  editionCount_one: '{{count}} édition',
+  editionCount_other: '{{count}} éditions',
+  boxSets: 'En coffret',
+  ownEditions: 'Vos propres éditions',
+  possibleMatches: 'Vous l’avez peut-être déjà',
+  standardEdition: 'Standard',
+  titleCount_one: '{{count}} titre',
+  titleCount_other: '{{count}} titres',
+  add: 'Ajouter',
+  editionActionLabel: '{{action}}\u00a0: {{edition}}',
+  showMore_one: 'Voir {{count}} autre édition',
+  showMore_other: 'Voir {{count}} autres éditions',
+  missingEdition: {
+    title: 'Mon édition n’y est pas',
+    message: 'Ajoutez-la vous-même, avec l’affiche de ce titre.',
+    firstTitle: 'Ajouter votre édition',
+    firstMessage: 'Le catalogue n’a encore aucune édition de ce titre.',
+    barcodeTitle: 'Est-ce le disque scanné\u00a0?',
+    barcodeMessage: 'Le code-barres {{barcode}} n’est pas au catalogue.',
+    barcodeAction: 'L’ajouter avec ce code',
+  },
+  cast: 'Distribution',
+  attribution: 'Informations sur les films et séries\u00a0: TMDB.',
+  storedCopy: 'Copie enregistrée sur cet appareil.',
+  offline: {
+    title: 'Cette fiche demande une connexion',
+    message: 'Elle s’ouvrira dès votre retour en ligne.',
+  },
+  notFound: {
+    title: 'Ce titre a quitté le catalogue',
+    message: 'Vos exemplaires restent sur votre étagère.',
+  },
+};
