@@ -1,48 +1,37 @@
 import { Injectable } from '@nestjs/common';
-import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
-import type { Genre } from '../domain/vocabulary.js';
 import { getImagePath } from '../images/image-path.js';
 import type { Edition, IncludedTitle } from './catalog.dto.js';
 import { editions, includedTitles } from './catalog.tables.js';
-
-type LinkedTitle = IncludedTitle & {
-  tmdbId: number | null;
-  posterUrl: string | null;
-  genres: Genre[];
-};
-type EditionRow = typeof editions.$inferSelect & { linkedTitles: LinkedTitle[] };
-
-interface EditionQuery {
-  execute(placeholders: Record<string, unknown>): Promise<EditionRow[]>;
-}
-
-const linkedTitles = sql<LinkedTitle[]>`(
-  SELECT coalesce(json_agg(json_build_object(
-    'titleId', titles.id, 'seasonNumbers', season_numbers, 'title', titles.title,
-    'originalTitle', original_title, 'year', titles.year, 'mediaType', titles.media_type,
-    'tmdbId', tmdb_id, 'posterUrl', poster_url, 'genres', titles.genres
-  ) ORDER BY position, titles.id), '[]')
-  FROM included_titles JOIN titles ON titles.id = title_id
-  WHERE edition_id = editions.id
-)`;
+import {
+  type EditionRow,
+  type LinkedTitle,
+  type PreparedEditionQuery,
+  selectEditions,
+  selectEditionsByBarcode,
+} from './select-editions.js';
 
 @Injectable()
 export class EditionsRepository {
-  private readonly barcodeQuery: EditionQuery;
-  private readonly idsQuery: EditionQuery;
-  private readonly titleIdsQuery: EditionQuery;
+  private readonly barcodeQuery: PreparedEditionQuery;
+  private readonly idsQuery: PreparedEditionQuery;
+  private readonly titleIdsQuery: PreparedEditionQuery;
 
-  constructor(@InjectDatabase() private readonly database: Database) {
+  constructor(@InjectDatabase() database: Database) {
     const ids = sql.placeholder('ids');
     const editionIdsOfTitles = database
       .select({ id: includedTitles.editionId })
       .from(includedTitles)
       .where(sql`${includedTitles.titleId} = ANY(${ids})`);
 
-    this.barcodeQuery = this.prepareQuery('by_barcode', eq(editions.ean, sql.placeholder('ean')));
-    this.idsQuery = this.prepareQuery('by_ids', sql`${editions.id} = ANY(${ids})`);
-    this.titleIdsQuery = this.prepareQuery('by_titles', inArray(editions.id, editionIdsOfTitles));
+    this.barcodeQuery = selectEditionsByBarcode(database).prepare('editions_by_barcode');
+    this.idsQuery = selectEditions(database, sql`${editions.id} = ANY(${ids})`).prepare(
+      'editions_by_ids',
+    );
+    this.titleIdsQuery = selectEditions(database, inArray(editions.id, editionIdsOfTitles)).prepare(
+      'editions_by_titles',
+    );
   }
 
   async findByBarcode(ean: string): Promise<Edition[]> {
@@ -55,15 +44,6 @@ export class EditionsRepository {
 
   async findByTitleIds(ids: string[]): Promise<Edition[]> {
     return (await this.titleIdsQuery.execute({ ids })).map(toEdition);
-  }
-
-  private prepareQuery(name: string, condition: SQL): EditionQuery {
-    return this.database
-      .select({ ...getTableColumns(editions), linkedTitles })
-      .from(editions)
-      .where(condition)
-      .orderBy(sql`${editions.releaseDate} DESC NULLS LAST`, editions.title, editions.id)
-      .prepare(`editions_${name}`);
   }
 }
 

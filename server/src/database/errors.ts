@@ -1,9 +1,17 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-const NETWORK_ERROR_CODES = new Set(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT']);
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+const NETWORK_ERROR_CODES = new Set([
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+]);
+// SQLSTATE classes: connection, authorization, missing database, resources, shutdown or timeout.
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|53|57)/;
 // pg gives these errors no code.
 const CONNECTION_LOST_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;

@@ -40,7 +40,10 @@ function toApiError(error: unknown): ApiError {
   if (error instanceof HttpException) return createStatusError(error.getStatus(), error.message);
   if (isExpressClientError(error)) return createStatusError(error.status, error.message);
   if (isConnectionError(error)) {
-    return createStatusError(HttpStatus.SERVICE_UNAVAILABLE, 'The database is unavailable');
+    return createStatusError(
+      HttpStatus.SERVICE_UNAVAILABLE,
+      'Temporarily unavailable: retry later',
+    );
   }
   return createStatusError(HttpStatus.INTERNAL_SERVER_ERROR, 'Internal server error');
 }

@@ -36,66 +36,79 @@ export class QueryCorrector {
 
     const joins = listJoins(words);
     const knownWords = await this.dictionary.findWords([...new Set([...words, ...joins.flat()])]);
-    const unknownWords = words.filter((word) => !knownWords.has(word));
-    if (unknownWords.length > MAX_UNKNOWN_WORD_COUNT) return null;
-
-    const alternatives = await this.findAlternatives(
-      unknownWords.length > 0 ? unknownWords : words,
-    );
     const patterns = [
-      ...buildPatterns(words, alternatives, unknownWords.length > 0),
+      ...(await this.buildTypoPatterns(words, knownWords)),
       ...joins.filter((join) => join.every((word) => knownWords.has(word))).map(toWordPattern),
     ];
     return (
       (await this.findWholeTitle(patterns, filters)) ??
       (await this.findInTitles(patterns, 'whole', filters)) ??
-      (await this.correctUnfinishedQuery(words, knownWords, alternatives, filters))
+      (await this.correctUnfinishedQuery(words, knownWords, filters))
     );
-  }
-
-  /** Maps each of `words` to the dictionary words, and pairs of them, that are one typo away. */
-  private async findAlternatives(words: string[]): Promise<Map<string, string[]>> {
-    const candidates = words.map((word) => ({
-      word,
-      texts: [...listSingleEdits(word), ...listSplits(word)],
-    }));
-    const knownWords = await this.dictionary.findWords(candidates.flatMap(({ texts }) => texts));
-    const isKnown = (text: string): boolean =>
-      text.split(' ').every((word) => knownWords.has(word));
-    return new Map(candidates.map(({ word, texts }) => [word, texts.filter(isKnown)]));
   }
 
   /** The last word is unfinished, and the typo is either in an earlier word or in that one. */
   private async correctUnfinishedQuery(
     words: string[],
     knownWords: Set<string>,
-    alternatives: Map<string, string[]>,
     filters: SearchFilters,
   ): Promise<string | null> {
     const leadingWords = words.slice(0, -1);
     const lastWord = words.at(-1) ?? '';
-    const hasUnknownLeadingWord = leadingWords.some((word) => !knownWords.has(word));
-    if (hasUnknownLeadingWord) {
-      const patterns = buildPatterns(leadingWords, alternatives, true);
-      return this.findInTitles(
-        patterns.map((pattern) => [...pattern, [lastWord]]),
-        'prefix',
-        filters,
-      );
+    const canCorrectLastWord =
+      lastWord.length >= MIN_PREFIX_LENGTH && leadingWords.every((word) => knownWords.has(word));
+    const edits = canCorrectLastWord ? listSingleEdits(lastWord) : [];
+    const prefixes = await this.dictionary.findPrefixes([lastWord, ...edits]);
+
+    if (prefixes.has(lastWord)) {
+      const leadingPatterns = await this.buildTypoPatterns(leadingWords, knownWords);
+      const patterns = leadingPatterns.map((pattern) => [...pattern, [lastWord]]);
+      const correction = await this.findInTitles(patterns, 'prefix', filters);
+      if (correction !== null) return correction;
     }
+    const knownEdits = edits.filter((edit) => prefixes.has(edit));
+    if (knownEdits.length === 0) return null;
+    return this.findInTitles([[...toWordPattern(leadingWords), knownEdits]], 'prefix', filters);
+  }
 
-    const edits = lastWord.length >= MIN_PREFIX_LENGTH ? listSingleEdits(lastWord) : [];
-    const prefixes = [...(await this.dictionary.findPrefixes(edits))];
-    const lastWordPatterns =
-      prefixes.length > 0 ? [[...toWordPattern(leadingWords), prefixes]] : [];
-    const correction = await this.findInTitles(lastWordPatterns, 'prefix', filters);
-    if (correction !== null || leadingWords.length === 0) return correction;
+  /**
+   * Unknown words are all wrong, so one pattern replaces them together. When every word is known,
+   * any one of them can be the typo, so each gets its own pattern.
+   */
+  private async buildTypoPatterns(
+    words: string[],
+    knownWords: Set<string>,
+  ): Promise<WordPattern[]> {
+    const unknownWords = words.filter((word) => !knownWords.has(word));
+    if (unknownWords.length > MAX_UNKNOWN_WORD_COUNT) return [];
 
-    const patterns = buildPatterns(leadingWords, await this.findAlternatives(leadingWords), false);
-    return this.findInTitles(
-      patterns.map((pattern) => [...pattern, [lastWord]]),
-      'prefix',
-      filters,
+    const hasUnknownWord = unknownWords.length > 0;
+    const alternatives = await this.findAlternatives(hasUnknownWord ? unknownWords : words);
+    const patterns = hasUnknownWord
+      ? [words.map((word) => alternatives.get(word) ?? [word])]
+      : words.map((word, index) => toWordPattern(words).with(index, alternatives.get(word) ?? []));
+    return patterns.filter((pattern) => pattern.every((choices) => choices.length > 0));
+  }
+
+  /** Maps each of `words` to the dictionary words, and pairs of them, that are one typo away. */
+  private async findAlternatives(words: string[]): Promise<Map<string, string[]>> {
+    const candidates = words.map((word) => ({
+      word,
+      edits: listSingleEdits(word),
+      splits: listSplits(word),
+    }));
+    const knownWords = await this.dictionary.findWords(
+      candidates.flatMap(({ edits, splits }) => edits.concat(...splits)),
+    );
+    const isKnown = (word: string): boolean => knownWords.has(word);
+    return new Map(
+      candidates.map(({ word, edits, splits }) => [
+        word,
+        [
+          ...edits.filter(isKnown),
+          ...splits.filter((pair) => pair.every(isKnown)).map((pair) => pair.join(' ')),
+        ],
+      ]),
     );
   }
 
@@ -123,19 +136,4 @@ export class QueryCorrector {
     );
     return patterns.map((pattern) => findSpelling(pattern, titleWords)).find(Boolean) ?? null;
   }
-}
-
-/**
- * Unknown words are all wrong, so one pattern replaces them together. When every word is known,
- * any one of them can be the typo, so each gets its own pattern.
- */
-function buildPatterns(
-  words: string[],
-  alternatives: Map<string, string[]>,
-  hasUnknownWord: boolean,
-): WordPattern[] {
-  const patterns = hasUnknownWord
-    ? [words.map((word) => alternatives.get(word) ?? [word])]
-    : words.map((word, index) => toWordPattern(words).with(index, alternatives.get(word) ?? []));
-  return patterns.filter((pattern) => pattern.every((choices) => choices.length > 0));
 }

@@ -24,12 +24,16 @@ export function listSingleEdits(word: string): string[] {
   return [...edits];
 }
 
-/** Returns `word` with a space at each inner position, for a space that was left out. */
-export function listSplits(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, index) => `${word.slice(0, index + 1)} ${word.slice(index + 1)}`,
-  );
+/** Returns each way to cut `word` in two, for a space that was left out or typed as a letter. */
+export function listSplits(word: string): string[][] {
+  const splits: string[][] = [];
+  for (let index = 1; index < word.length; index += 1) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    splits.push([head, tail]);
+    if (tail.length > 1) splits.push([head, tail.slice(1)]);
+  }
+  return splits;
 }
 
 /** Returns `words` with each adjacent pair joined in turn, for a space that was added. */

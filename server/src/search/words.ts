@@ -17,12 +17,12 @@ const DIGIT_BY_ROMAN_NUMERAL = new Map(
 /** Returns the normalized words of `text`, which hold only letters and digits. */
 export function splitWords(text: string): string[] {
   const words = normalizeText(text).split(' ', MAX_WORD_COUNT).filter(Boolean);
-  return words.map((word) => word.slice(0, MAX_WORD_LENGTH));
+  return words.map((word) => truncateText(word, MAX_WORD_LENGTH));
 }
 
 /** Returns what two spellings of one whole title share: "Spider-Man" and "spiderman" are equal. */
 export function getTitleKey(text: string): string {
-  return splitWords(text).join('').slice(0, MAX_TITLE_LENGTH);
+  return truncateText(splitWords(text).join(''), MAX_TITLE_LENGTH);
 }
 
 /** Returns every word by which a user may look for `title`, without duplicates. */
@@ -38,11 +38,11 @@ function joinAdjacentParts(parts: string[]): string[] {
   if (MISLEADING_JOINS.has(parts.join(' '))) return parts;
   return parts.flatMap((_part, start) => {
     const run = parts.slice(start, start + MAX_JOINED_PART_COUNT);
-    return run.map((_, index) =>
-      run
-        .slice(0, index + 1)
-        .join('')
-        .slice(0, MAX_WORD_LENGTH),
-    );
+    return run.map((_, index) => truncateText(run.slice(0, index + 1).join(''), MAX_WORD_LENGTH));
   });
+}
+
+/** Cuts between code points, since PostgreSQL refuses half of a surrogate pair. */
+function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : [...text].slice(0, maxLength).join('');
 }

@@ -33,3 +33,8 @@ export async function insertEdition(database: Database, values: EditionValues = 
   }
   return row!;
 }
+
+export async function clearCatalog(database: Database) {
+  await database.delete(editions);
+  await database.delete(titles);
+}

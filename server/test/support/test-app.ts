@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Test, type TestingModuleBuilder } from '@nestjs/testing';
 import supertest from 'supertest';
+import { beforeAll } from 'vitest';
 import { AppModule } from '../../src/app.module.js';
 import { configProvider, parseConfig } from '../../src/config/config.js';
 import { DATABASE, type Database } from '../../src/database/database.js';
@@ -46,4 +47,14 @@ export async function createTestApp(
       await rm(dataDirectory, { recursive: true, force: true });
     },
   };
+}
+
+/** Starts one API for the tests of the calling file. The returned object is filled before they run. */
+export function useTestApp(environment: Record<string, string> = {}) {
+  const api = {} as TestApp;
+  beforeAll(async () => {
+    Object.assign(api, await createTestApp(environment));
+    return api.close;
+  });
+  return api;
 }
