@@ -12,6 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. Wrap the field in a FormField to show it. */
   label: string;
   hasError?: boolean;
+  /** Centers the text between the `leading` and `trailing` buttons. */
+  isStepper?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -21,6 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   hasError,
+  isStepper,
   leading,
   trailing,
   style,
@@ -31,7 +34,15 @@ export function TextField({
   const scheme = useScheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid, style]}>
+    <View
+      style={[
+        styles.box,
+        isStepper && styles.stepper,
+        isFocused && styles.focused,
+        hasError && styles.invalid,
+        style,
+      ]}
+    >
       {leading}
       <TextInput
         aria-label={label}
@@ -48,7 +59,11 @@ export function TextField({
           setIsFocused(false);
           inputProps.onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          isStepper && styles.centered,
+          inputProps.multiline && styles.multiline,
+        ]}
       />
       {trailing}
     </View>
@@ -67,6 +82,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.elevated,
     backgroundColor: colors.elevated,
   },
+  stepper: { gap: 0, paddingHorizontal: 0 },
+  centered: { textAlign: 'center' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   input: {

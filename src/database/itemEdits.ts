@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Edition } from '../api/types';
 import { MAX_QUANTITY } from '../lib/domain';
+import type { SqlStatement } from '../services/storage';
 import {
   type CollectionItem,
   DEFAULT_ITEM_FIELDS,
@@ -121,16 +122,29 @@ export function changeQuantity(
 }
 
 /** An account's item stays as a tombstone, which sync sends to the server. */
+function buildDeleteItem(item: OwnedItem): SqlStatement[] {
+  if (item.userId === null) return buildRemoveItems([item.id]);
+  const edited = markAsEdited(item);
+  return buildSaveItems([{ ...edited, deletedAt: edited.updatedAt }]);
+}
+
 export function deleteItem(database: Database, id: string): Promise<void> {
   return database.runExclusive(async () => {
     const current = await findItem(database, id);
-    if (current === null) return;
+    if (current !== null) await database.write(buildDeleteItem(current), 'edit');
+  });
+}
 
-    const edited = markAsEdited(current);
-    const statements =
-      current.userId === null
-        ? buildRemoveItems([id])
-        : buildSaveItems([{ ...edited, deletedAt: edited.updatedAt }]);
-    await database.write(statements, 'edit');
+/** Deletes the item `sourceId` and adds `quantity` copies to `targetId`, in one transaction. */
+export function mergeItems(
+  database: Database,
+  { sourceId, targetId, quantity }: { sourceId: string; targetId: string; quantity: number },
+): Promise<OwnedItem> {
+  return database.runExclusive(async () => {
+    const source = await getItem(database, sourceId);
+    const target = await getItem(database, targetId);
+    const item = markAsEdited({ ...target, quantity: target.quantity + quantity });
+    await database.write([...buildDeleteItem(source), ...buildSaveItems([item])], 'edit');
+    return item;
   });
 }

@@ -5,3 +5,6 @@ export { ads } from './ads';
 export { paywall } from './paywall';
 export { search } from './search';
 export { titleDetail } from './titleDetail';
+export { itemForm } from './itemForm';
+export { manualEntry } from './manualEntry';
+export { ownership } from './ownership';

@@ -1,0 +1,57 @@
+import type { itemForm as english } from '../en/itemForm';
+import type { Translation } from '../translation';
+
+export const itemForm: Translation<typeof english> = {
+  editTitle: 'Modifier votre exemplaire',
+  format: 'Format',
+  condition: 'État',
+  price: 'Prix d’achat',
+  date: 'Date d’achat',
+  today: 'Aujourd’hui',
+  clearDate: 'Effacer la date',
+  optional: 'Facultatif',
+  quantity: 'Quantité',
+  removeCopy: 'Un exemplaire de moins',
+  addCopy: 'Un exemplaire de plus',
+  notes: 'Notes',
+  notesPlaceholder: 'Steelbook, cadeau, étagère…',
+  watched: 'Déjà vu',
+  customEdition: 'Cette édition n’est pas au catalogue. Elle sera enregistrée comme la vôtre.',
+  photo: {
+    label: 'Votre jaquette',
+    add: 'Ajouter une photo',
+    change: 'Changer',
+    take: 'Prendre une photo',
+    choose: 'Choisir une photo',
+    remove: 'Retirer la photo',
+    permission_denied: 'Autorisez l’appareil photo dans vos réglages, ou choisissez une photo.',
+    camera_unavailable: 'Aucun appareil photo n’est disponible. Choisissez plutôt une photo.',
+    failed: 'Impossible d’utiliser cette photo. Essayez-en une autre.',
+  },
+  errors: {
+    format: 'Choisissez un format.',
+    price: 'Saisissez un prix jusqu’à 9999,99, par exemple 12,50.',
+    quantity: 'Saisissez un nombre de 1 à {{max}}.',
+    notes: 'Les notes sont limitées à {{max}} caractères. Retirez-en {{excess}}.',
+  },
+  add: 'Ajouter à la collection',
+  addAnyway: 'Ajouter aussi cette édition',
+  saveAnyway: 'Enregistrer quand même',
+  increase: 'Augmenter la quantité',
+  quantityLimit: 'Vous avez déjà {{quantity}} exemplaires, et le maximum est de {{max}}.',
+  claim: 'C’est mon exemplaire',
+  mergeNote:
+    'Augmenter la quantité ajoute ces exemplaires à l’autre fiche, et supprime celle-ci avec ses notes, son prix et sa photo.',
+  discard: {
+    title: 'Abandonner vos modifications\u00a0?',
+    message: 'Votre saisie ne sera pas enregistrée.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
+  saved: {
+    added: '{{title}} ajouté',
+    increased: '{{title}}\u00a0: ×{{quantity}} désormais',
+    claimed: '{{title}} relié à cette édition',
+  },
+  changesSaved: 'Modifications enregistrées',
+};
