@@ -9,12 +9,12 @@ const EMPTY_ROW = `<li class="row">
   </span>
 </li>`;
 
-function renderMessage({ to, subject, code, receivedAt }: InboxMessage): string {
+function renderMessage({ id, to, subject, code, receivedAt }: InboxMessage): string {
   const time = new Date(receivedAt).toLocaleTimeString('en-GB');
   return `<li class="row">
     <span class="row-text">
       <b>${escapeHtml(to)}</b>
-      <small>${time}${code ? '' : ` · ${escapeHtml(subject)}`}</small>
+      <small>${time}${code ? '' : ` · ${escapeHtml(subject)}`} · <a href="/messages/${id}">Open</a></small>
     </span>
     ${code ? `<span class="code">${code}</span>` : ''}
   </li>`;

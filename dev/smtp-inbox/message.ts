@@ -1,7 +1,9 @@
 export interface InboxMessage {
+  id: string;
   to: string;
   subject: string;
   code: string | null;
+  html: string;
   receivedAt: string;
 }
 

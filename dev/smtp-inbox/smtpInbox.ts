@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import express from 'express';
-import PostalMime from 'postal-mime';
+import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { startHttpServer, type RunningServer } from '../http/listen';
 import { createAssetRouter } from '../http/page';
@@ -19,14 +20,24 @@ export interface SmtpInbox extends RunningServer {
   smtpUrl: string;
 }
 
-const MAX_MESSAGE_COUNT = 500;
+const MAX_MESSAGE_COUNT = 200;
+
+/** A browser cannot load the `cid:` addresses of attached images. */
+function inlineImages({ html = '', attachments }: Email): string {
+  return html.replace(/cid:([^"]+)/g, (address, id) => {
+    const image = attachments.find(({ contentId }) => contentId === `<${id}>`);
+    return image ? `data:${image.mimeType};base64,${image.content}` : address;
+  });
+}
 
 async function parseMessage(source: Buffer): Promise<InboxMessage> {
-  const email = await PostalMime.parse(source);
+  const email = await PostalMime.parse(source, { attachmentEncoding: 'base64' });
   return {
+    id: randomUUID(),
     to: email.to?.[0]?.address ?? '',
     subject: email.subject ?? '',
     code: email.text?.match(/\b\d{6}\b/)?.[0] ?? null,
+    html: inlineImages(email),
     receivedAt: new Date().toISOString(),
   };
 }
@@ -64,6 +75,11 @@ export async function startSmtpInbox({
   app.get('/messages', (request, response) => {
     const { to } = request.query;
     response.json({ messages: messages.filter((message) => !to || message.to === to) });
+  });
+  app.get('/messages/:id', (request, response) => {
+    const message = messages.find(({ id }) => id === request.params.id);
+    if (message) response.set('Content-Security-Policy', "script-src 'none'").send(message.html);
+    else response.redirect('/');
   });
   const httpServer = await startHttpServer(app, '127.0.0.1', httpPort);
 

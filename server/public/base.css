@@ -30,7 +30,7 @@
   --accent-fill: #7450f0;
   --accent-text: #b3a0ff;
   --accent-tint: color-mix(in srgb, var(--accent-fill) 16%, transparent);
-  --success: #4cc98a;
+  --warning: #f2b544;
   --error: #ff7a70;
   --display-font: 'Space Grotesk', system-ui, sans-serif;
   --body-font: 'Geist', system-ui, sans-serif;
@@ -47,7 +47,7 @@
     --secondary-text: #5c5c68;
     --accent-fill: #6540e6;
     --accent-text: #5a35d8;
-    --success: #12753f;
+    --warning: #8a5a00;
     --error: #c0281e;
   }
 }
@@ -110,15 +110,6 @@ input {
   font: 400 0.72rem / 1.4 var(--mono-font);
   letter-spacing: 0.08em;
   text-transform: uppercase;
-}
-
-.visually-hidden {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip-path: inset(50%);
-  white-space: nowrap;
 }
 
 .brand {

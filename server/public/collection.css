@@ -120,6 +120,35 @@ a.chip[aria-current] {
   color: var(--accent-text);
 }
 
+.segments {
+  display: flex;
+  border-radius: 14px;
+  background: var(--elevated);
+}
+
+.segments a {
+  display: grid;
+  flex: 1;
+  place-items: center;
+  min-height: 44px;
+  padding: 0 16px;
+  border: 1px solid transparent;
+  border-radius: 14px;
+  color: var(--secondary-text);
+  font-size: 0.875rem;
+  font-weight: 500;
+}
+
+.segments a:hover,
+.segments a[aria-current] {
+  color: var(--text);
+}
+
+.segments a[aria-current] {
+  border-color: var(--secondary-text);
+  background: var(--surface);
+}
+
 .grid {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(clamp(96px, 17vw, 164px), 1fr));
@@ -133,6 +162,8 @@ a.chip[aria-current] {
 }
 
 .tile .cover {
+  /* Screen readers get the title first. */
+  order: -1;
   transition: translate 150ms;
 }
 
@@ -153,11 +184,16 @@ a.chip[aria-current] {
 }
 
 .pagination {
-  display: flex;
+  display: grid;
+  grid-template: 'previous position next' / 56px auto 56px;
   align-items: center;
   justify-content: center;
   gap: 20px;
   margin-top: 16px;
+}
+
+.pagination .caption {
+  grid-area: position;
 }
 
 .empty-state {
@@ -174,7 +210,8 @@ a.chip[aria-current] {
     display: none;
   }
 
-  .find {
+  .find,
+  .segments {
     flex-grow: 1;
   }
 }

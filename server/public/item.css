@@ -68,6 +68,11 @@
   font-size: 0.8125rem;
 }
 
+.chip.favorite svg {
+  color: var(--warning);
+  fill: currentColor;
+}
+
 .facts > div {
   display: flex;
   justify-content: space-between;

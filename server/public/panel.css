@@ -116,6 +116,16 @@
   margin: -8px -8px 0;
 }
 
+.panel-account form {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0 12px;
+  margin: -8px -8px 0 0;
+  overflow-wrap: anywhere;
+}
+
 .rows li {
   display: flex;
   align-items: center;

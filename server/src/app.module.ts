@@ -20,6 +20,7 @@ import { ImagesModule } from './images/images.module.js';
 import { PricesModule } from './prices/prices.module.js';
 import { SearchModule } from './search/search.module.js';
 import { SyncModule } from './sync/sync.module.js';
+import { WebModule } from './web/web.module.js';
 
 @Module({
   imports: [
@@ -45,6 +46,7 @@ import { SyncModule } from './sync/sync.module.js';
     SyncModule,
     CoversModule,
     BillingModule,
+    WebModule,
     HousekeepingModule,
   ],
   providers: [

@@ -57,6 +57,10 @@ button.row:hover {
   font-size: 0.8125rem;
 }
 
+.row-text a {
+  text-decoration: underline;
+}
+
 .row .icon-tile {
   width: 44px;
   height: 44px;
