@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../../dev/stack/paths';
+import type { StackUrls } from '../../../dev/stack/startStack';
 import { PHONE_VIEWPORT, test, type OpenAppOptions } from './fixtures';
 import type { PreviewApp } from './previewApp';
 import { waitUntilSettled } from './waitUntilSettled';
@@ -42,6 +43,7 @@ async function captureVariants(page: Page, pathPrefix: string) {
 }
 
 export interface Scene extends PreviewApp {
+  stack: StackUrls;
   /** Saves the app, or another page such as a hosted one, in every size and theme. */
   capture: (name: string, page?: Page) => Promise<void>;
 }
@@ -53,7 +55,7 @@ export function defineScene(
   play: (scene: Scene) => Promise<void>,
 ) {
   for (const language of languages) {
-    test(`${title} (${language})`, async ({ openApp }, testInfo) => {
+    test(`${title} (${language})`, async ({ openApp, stack }, testInfo) => {
       const app = await openApp({
         locale: language === 'fr' ? 'fr-FR' : 'en-US',
         deviceScaleFactor: Number(process.env.SCALE ?? 1),
@@ -66,6 +68,7 @@ export function defineScene(
       );
       await play({
         ...app,
+        stack,
         capture: (name, page = app.page) =>
           captureVariants(page, path.join(outputDirectory, `${name}.${language}`)),
       });
