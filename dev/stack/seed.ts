@@ -1,6 +1,5 @@
-import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
-import { createServer, type Server } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import path from 'node:path';
 import { parse, unparse } from 'papaparse';
 import { SEED_DIRECTORY } from './paths';
@@ -18,15 +17,11 @@ interface SeedOptions {
 }
 
 /** Serves dev/seed/covers to the API, which fetches posters by URL as it does in production. */
-export async function startCoverServer(port: number): Promise<Server> {
-  const server = createServer((request, response) => {
-    readFile(path.join(SEED_DIRECTORY, 'covers', path.basename(request.url ?? ''))).then(
-      (bytes) => response.writeHead(200, { 'content-type': 'image/jpeg' }).end(bytes),
-      () => response.writeHead(404).end(),
-    );
-  });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  return server;
+export function serveSeedCover(request: IncomingMessage, response: ServerResponse): void {
+  readFile(path.join(SEED_DIRECTORY, 'covers', path.basename(request.url ?? ''))).then(
+    (bytes) => response.writeHead(200, { 'content-type': 'image/jpeg' }).end(bytes),
+    () => response.writeHead(404).end(),
+  );
 }
 
 function resolveImageUrl(row: Row, column: string, coverOrigin: string): Row {

@@ -2,11 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { startFakeAuthServer } from '../fake-auth/fakeAuthServer';
+import { startHttpServer } from '../http/listen';
 import { startSmtpInbox } from '../smtp-inbox/smtpInbox';
 import type { Ports } from './ports';
 import { createDatabaseIfMissing } from './postgres';
 import { runNode, startNodeServer } from './processes';
-import { seedCatalog, startCoverServer } from './seed';
+import { seedCatalog, serveSeedCover } from './seed';
 import {
   assertServerInstalled,
   buildServerCommand,
@@ -84,11 +85,16 @@ async function startApi(
   };
   await buildServerIfOutdated();
   await runServerCli(['migrate'], serverEnvironment);
-  resources.use(await startCoverServer(ports.covers));
 
-  const coverOrigin = `http://127.0.0.1:${ports.covers}`;
+  const coverServer = await startHttpServer(serveSeedCover, '127.0.0.1', ports.covers);
+  resources.defer(coverServer.close);
+  await seedCatalog({
+    coverOrigin: coverServer.url,
+    outputDirectory: dataDirectory,
+    serverEnvironment,
+  });
+
   const command = buildServerCommand(['dist/main.js'], serverEnvironment);
-  await seedCatalog({ coverOrigin, outputDirectory: dataDirectory, serverEnvironment });
   await startNodeServer(command, `http://${host}:${ports.api}/health`, resources);
 }
 
@@ -118,8 +124,8 @@ async function startPreview(
 }
 
 /**
- * Starts the seeded API, its stand-ins and the preview, for `npm run dev` and the browser tests. Disposing of
- * `resources` stops whatever has started, also after a failure.
+ * Starts the seeded API, its stand-ins and the preview, for `npm run dev` and the browser tests.
+ * Disposing of `resources` stops whatever has started, also after a failure.
  */
 export async function startStack(
   options: StackOptions,
