@@ -1,14 +1,30 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { Screen, ScreenScrollView } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { AccountCard } from '../features/settings/AccountCard';
+import { AccountSection } from '../features/settings/AccountSection';
+import { AppSection } from '../features/settings/AppSection';
+import { PremiumSection } from '../features/settings/PremiumSection';
+import type { SettingsRoutes } from '../navigation/routes';
+import { useAccount } from '../state/hooks';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({
+  navigation,
+}: NativeStackScreenProps<SettingsRoutes, 'Settings'>): ReactElement {
   const { t } = useTranslation();
+  const account = useAccount();
   return (
     <Screen>
-      <ScreenHeader title={t('common.tabs.settings')} />
+      <ScreenHeader title={t('common.tabs.settings')} isCentered />
+      <ScreenScrollView>
+        <AccountCard onOpenSync={() => navigation.navigate('Sync')} />
+        <PremiumSection />
+        <AppSection onOpenAbout={() => navigation.navigate('About')} />
+        {account && <AccountSection email={account.email} />}
+      </ScreenScrollView>
     </Screen>
   );
 }

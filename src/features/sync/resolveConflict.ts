@@ -1,5 +1,9 @@
 import type { OwnedItem } from '../../database/collectionItem';
-import { buildUpdateConflicts, type Conflict } from '../../database/conflicts';
+import {
+  buildRemoveAllConflicts,
+  buildUpdateConflicts,
+  type Conflict,
+} from '../../database/conflicts';
 import type { Database } from '../../database/database';
 import { buildSaveEditions } from '../../database/editions';
 import { createItem, markAsEdited } from '../../database/itemEdits';
@@ -40,4 +44,8 @@ export function dismissConflict(database: Database, conflict: Conflict): Promise
   return database.runExclusive(() =>
     database.write(buildUpdateConflicts([], [conflict.id]), 'edit'),
   );
+}
+
+export function dismissAllConflicts(database: Database, userId: string): Promise<void> {
+  return database.runExclusive(() => database.write(buildRemoveAllConflicts(userId), 'edit'));
 }

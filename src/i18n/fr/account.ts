@@ -1,0 +1,67 @@
+import type { account as english } from '../en/account';
+import type { Translation } from '../translation';
+
+export const account: Translation<typeof english> = {
+  signIn: 'Se connecter',
+  haveAccount: 'J’ai déjà un compte',
+  signedIn: 'Connecté avec {{email}}',
+  sessionEnded: 'Votre session a pris fin. Votre collection reste sur cet appareil.',
+  signInErrors: {
+    offline: 'Il faut du réseau pour se connecter.',
+    refused: 'La connexion a été refusée. Réessayez.',
+    failed: 'La connexion n’a pas abouti. Réessayez dans un instant.',
+  },
+  signedOut: {
+    title: 'Sauvegardez votre étagère',
+    message: 'Un compte gratuit protège votre collection et la synchronise sur vos appareils.',
+    returningTitle: 'Synchronisation en pause',
+    returningMessage: 'Connectez-vous avec {{email}} pour la reprendre.',
+    pendingMessage_one: 'Connectez-vous avec {{email}} pour envoyer {{total}} modification.',
+    pendingMessage_other: 'Connectez-vous avec {{email}} pour envoyer {{total}} modifications.',
+  },
+  backupReminder: {
+    title: 'Votre collection n’est que sur cet appareil',
+    action: 'La sauvegarder gratuitement',
+    dismiss: 'Masquer le rappel de sauvegarde',
+  },
+  merge: {
+    title: 'Ajouter ces disques à votre compte\u00a0?',
+    message_one:
+      '{{total}} disque de cet appareil n’est pas dans {{email}}. Ajoutez-le pour le sauvegarder et le retrouver sur vos autres appareils.',
+    message_other:
+      '{{total}} disques de cet appareil ne sont pas dans {{email}}. Ajoutez-les pour les sauvegarder et les retrouver sur vos autres appareils.',
+    otherAccountTitle: 'Issus d’un autre compte',
+    otherAccountMessage:
+      'Cela inclut la collection de {{emails}}, avec les modifications qui n’ont pas été envoyées à ce compte.',
+    declineNote: 'Sinon, rien n’est supprimé et vous pourrez fusionner plus tard dans Réglages.',
+    confirm: 'Fusionner avec mon compte',
+    decline: 'Plus tard',
+    row: 'Fusionner les disques de cet appareil',
+    done: 'Ajoutés à votre compte',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    message:
+      'Votre collection synchronisée reste dans votre compte. Si vous la gardez aussi sur cet appareil, vos modifications seront envoyées à votre prochaine connexion.',
+    pendingTitle_one: '{{total}} modification non synchronisée',
+    pendingTitle_other: '{{total}} modifications non synchronisées',
+    conflictTitle_one: '{{total}} conflit non examiné',
+    conflictTitle_other: '{{total}} conflits non examinés',
+    lossWarning: 'Retirer la collection de cet appareil efface ce qui n’existe qu’ici.',
+    keep: 'Garder sur cet appareil',
+    remove: 'Retirer de cet appareil',
+    done: 'Vous êtes déconnecté',
+    failed: 'La déconnexion n’a pas abouti. Réessayez.',
+  },
+  deletion: {
+    action: 'Supprimer le compte',
+    title: 'Supprimer votre compte\u00a0?',
+    message:
+      'Le compte {{email}}, ses disques et ses photos seront supprimés définitivement. Cela ne résilie pas un abonnement.',
+    keepCopy: 'Garder une copie sur cet appareil',
+    confirm: 'Supprimer mon compte',
+    done: 'Votre compte a été supprimé',
+    failedTitle: 'Suppression non confirmée',
+    failedMessage: 'Rien n’a été retiré de cet appareil. Vérifiez votre connexion et réessayez.',
+  },
+};

@@ -1,0 +1,43 @@
+import type { settings as english } from '../en/settings';
+import type { Translation } from '../translation';
+
+export const settings: Translation<typeof english> = {
+  sections: { premium: 'Premium', app: 'Application', account: 'Compte' },
+  plan: {
+    none: 'Passer à Premium',
+    monthly: 'Mensuel',
+    yearly: 'Annuel',
+    lifetime: 'À vie',
+    renews: 'Échéance le {{date}}',
+    trialEnds: 'Fin d’essai le {{date}}',
+    grace: 'Paiement refusé. Premium prend fin le {{date}}.',
+    ended: 'Expiré le {{date}}',
+    neverExpires: 'Sans échéance',
+  },
+  offline: {
+    label: 'Mode hors ligne',
+    progress: 'Enregistrement de votre étagère',
+    paused: 'L’enregistrement reprendra avec le réseau',
+    percent: '{{percent}}\u00a0%',
+  },
+  web: {
+    label: 'Accès web',
+    copy: 'Copier l’adresse',
+    copied: 'Adresse copiée',
+    signInFirst: 'Connexion requise',
+  },
+  appearance: { label: 'Apparence', system: 'Système', dark: 'Sombre', light: 'Clair' },
+  language: { label: 'Langue', system: 'Système', fr: 'Français', en: 'English' },
+  about: {
+    label: 'À propos',
+    appName: 'Cinérayon',
+    tagline: 'N’achetez plus deux fois le même disque.',
+    version: 'Version {{version}}',
+    catalog: 'Données des films et séries',
+    tmdbName: 'TMDB',
+    tmdbNotice: 'Ce produit utilise l’API de TMDB, mais n’est ni approuvé ni certifié par TMDB.',
+    credits: 'Polices et icônes',
+    fontLicense: 'Licence SIL Open Font 1.1',
+    iconLicense: 'Licence ISC',
+  },
+};
