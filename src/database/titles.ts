@@ -85,3 +85,14 @@ export async function findUnlinkedEditionIds(database: Database): Promise<string
   );
   return rows.map((row) => row.id);
 }
+
+export async function countOwnedTitles(
+  database: Database,
+): Promise<{ storedCount: number; missingCount: number }> {
+  const [counts] = await database.query<{ storedCount: number; missingCount: number }>(
+    `SELECT COUNT(titles.id) AS storedCount, COUNT(*) - COUNT(titles.id) AS missingCount
+    FROM (SELECT DISTINCT title_id FROM collection_listing JOIN edition_titles USING (edition_id))
+    LEFT JOIN titles ON titles.id = title_id`,
+  );
+  return counts ?? { storedCount: 0, missingCount: 0 };
+}

@@ -26,8 +26,10 @@ export type StatsRoutes = {
   Stats: undefined;
 };
 
-export type SettingsRoutes = {
+export type SettingsRoutes = DetailRoutes & {
   Settings: undefined;
+  Sync: undefined;
+  About: undefined;
 };
 
 export type TabRoutes = {

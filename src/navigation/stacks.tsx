@@ -1,12 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AboutScreen } from '../screens/AboutScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { EditionDetailScreen } from '../screens/EditionDetailScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatsScreen } from '../screens/StatsScreen';
+import { SyncScreen } from '../screens/SyncScreen';
 import { TitleDetailScreen } from '../screens/TitleDetailScreen';
 import type {
   CollectionRoutes,
@@ -66,6 +68,10 @@ export function SettingsStack(): ReactElement {
   return (
     <Settings.Navigator screenOptions={SCREEN_OPTIONS}>
       <Settings.Screen name="Settings" component={SettingsScreen} />
+      <Settings.Screen name="Sync" component={SyncScreen} />
+      <Settings.Screen name="About" component={AboutScreen} />
+      <Settings.Screen name="EditionDetail" component={EditionDetailScreen} />
+      <Settings.Screen name="TitleDetail" component={TitleDetailScreen} />
     </Settings.Navigator>
   );
 }

@@ -8,6 +8,7 @@ export const preferencesSchema = z.object({
   appearance: z.enum(['system', 'dark', 'light']).catch('system'),
   language: z.enum(['system', 'fr', 'en']).catch('system'),
   isOfflineModeOn: z.boolean().catch(true),
+  isBackupReminderDismissed: z.boolean().catch(false),
   lastCondition: z.enum(CONDITIONS).catch('good'),
   lastFormat: z.enum(FORMATS).nullable().catch(null),
   collectionSort: z

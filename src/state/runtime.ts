@@ -10,6 +10,7 @@ import {
   type EntitlementState,
   entitlementStateSchema,
 } from './entitlement';
+import type { OfflineCoverState } from './offlineCovers';
 import { loadPersistedStore } from './persistedStore';
 import { type Preferences, preferencesSchema } from './preferences';
 import { loadSessionStore, type SessionState } from './session';
@@ -26,6 +27,7 @@ export interface Runtime {
   entitlementRefreshStore: StoreApi<EntitlementRefreshState>;
   sessionStore: StoreApi<SessionState>;
   connectivityStore: StoreApi<{ isOnline: boolean }>;
+  offlineCoverStore: StoreApi<OfflineCoverState>;
   toastStore: StoreApi<ToastState>;
 }
 
@@ -61,6 +63,10 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
       revision: 0,
     })),
     connectivityStore: createStore(() => ({ isOnline })),
+    offlineCoverStore: createStore<OfflineCoverState>(() => ({
+      storedPaths: new Set(),
+      missingCount: 0,
+    })),
     toastStore: createStore<ToastState>(() => ({ toast: null })),
   };
 }

@@ -66,6 +66,13 @@ export const overlayColors = {
   text: '#ffffff',
 };
 
+/** TMDB's brand colors, for its attribution. */
+export const tmdbColors = {
+  background: '#0d253f',
+  text: '#90cea1',
+  gradient: 'linear-gradient(90deg, #3cbec9, #01b4e4)',
+};
+
 /** Returns `hexColor` (#rrggbb) with an opacity from 0 to 1. */
 export function withOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255).toString(16);

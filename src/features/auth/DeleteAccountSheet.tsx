@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
 import { useShowToast } from '../../state/hooks';
 import { useAction } from '../../state/useAction';
+import { deleteUnreferencedCovers } from '../item-form/personalCovers';
 import { deleteAccount } from './sessionLifecycle';
 
 interface DeleteAccountSheetProps {
@@ -23,6 +24,7 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
   const deletion = useAction('deleteAccount', async (runtime) => {
     await deleteAccount(runtime, keepsCopy ? 'keep' : 'remove');
     showToast({ message: t('account.deletion.done') });
+    await deleteUnreferencedCovers(runtime.database, runtime.services.fileStorage);
   });
   const keepCopyLabel = t('account.deletion.keepCopy');
   return (

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useShowToast } from '../../state/hooks';
 import { type Action, useAction } from '../../state/useAction';
+import { deleteUnreferencedCovers } from '../item-form/personalCovers';
 import { useAccountSummary } from '../sync/useAccountSummary';
 import { type LocalDataChoice, signOut } from './sessionLifecycle';
 
@@ -18,6 +19,7 @@ function useSignOut(localData: LocalDataChoice): Action {
   return useAction('signOut', async (runtime) => {
     await signOut(runtime, localData);
     showToast({ message: t('account.signOut.done') });
+    await deleteUnreferencedCovers(runtime.database, runtime.services.fileStorage);
   });
 }
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { getImageUrl, type ImageSize } from '../../api/imageUrl';
 import { useIsOnline } from '../../state/hooks';
 import { useRuntime } from '../../state/RuntimeProvider';
-import { getOfflineCoverPath } from './offlineCoverPath';
+import { getOfflineCoverPath } from './coverPaths';
 
 export interface CoverSource {
   /** An edition's `coverUrl` or a title's `posterUrl`. */

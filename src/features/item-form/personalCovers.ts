@@ -7,8 +7,8 @@ import { findReferencedCoverPaths } from '../../database/personalCovers';
 import { MAX_COVER_BYTES, MAX_COVER_EDGE_PIXELS } from '../../lib/domain';
 import type { FileStorage, ImageResizer } from '../../services/files';
 import { useRuntime } from '../../state/RuntimeProvider';
+import { PERSONAL_COVER_DIRECTORY } from '../covers/coverPaths';
 
-const COVER_DIRECTORY = 'covers';
 const QUALITY_PERCENTS = [85, 70, 50];
 
 export type CoverFields = Pick<ItemFields, 'personalCoverPath' | 'personalCoverKey'>;
@@ -31,7 +31,7 @@ export async function storeCover(
   photoUri: string | null,
 ): Promise<CoverFields> {
   if (photoUri === null) return { personalCoverPath: null, personalCoverKey: null };
-  const path = `${COVER_DIRECTORY}/${createUuid()}.jpg`;
+  const path = `${PERSONAL_COVER_DIRECTORY}/${createUuid()}.jpg`;
   await fileStorage.copyFile(photoUri, path);
   return { personalCoverPath: path, personalCoverKey: null };
 }
@@ -41,7 +41,7 @@ export async function deleteUnreferencedCovers(
   database: Database,
   fileStorage: FileStorage,
 ): Promise<void> {
-  const paths = await fileStorage.listFiles(COVER_DIRECTORY);
+  const paths = await fileStorage.listFiles(PERSONAL_COVER_DIRECTORY);
   const referencedPaths = new Set(await findReferencedCoverPaths(database));
   for (const path of paths) {
     if (!referencedPaths.has(path)) await fileStorage.deleteFile(path);

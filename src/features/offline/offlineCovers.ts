@@ -2,7 +2,7 @@ import { getImageUrl } from '../../api/imageUrl';
 import { findOwnedCoverUrls } from '../../database/coverTransfers';
 import { splitIntoChunks } from '../../lib/arrays';
 import type { Runtime } from '../../state/runtime';
-import { getOfflineCoverPath, OFFLINE_COVER_DIRECTORY } from '../covers/offlineCoverPath';
+import { getOfflineCoverPath, OFFLINE_COVER_DIRECTORY } from '../covers/coverPaths';
 
 const CONCURRENT_DOWNLOAD_COUNT = 6;
 const DOWNLOAD_TIMEOUT_MS = 30_000;

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../state/hooks';
+import { useSessionEndNotice } from '../auth/useSessionEndNotice';
 import { useEntitlementRefresh } from '../billing/useEntitlementRefresh';
 import { useCoverCleanup } from '../item-form/personalCovers';
+import { useOfflineCoverUpdates } from '../offline/useOfflineCoverUpdates';
 import { useTitleCacheUpdates } from '../ownership/useTitleCache';
 
 /** Runs the work that belongs to no screen. Each task is a hook in its own feature. */
@@ -12,5 +14,7 @@ export function BackgroundTasks(): null {
   useTitleCacheUpdates();
   useCoverCleanup();
   useEntitlementRefresh();
+  useOfflineCoverUpdates();
+  useSessionEndNotice();
   return null;
 }

@@ -11,9 +11,9 @@ import {
 } from '../../database/coverTransfers';
 import { parseJsonAs } from '../../lib/json';
 import type { SqlStatement } from '../../services/storage';
+import { PERSONAL_COVER_DIRECTORY } from '../covers/coverPaths';
 import { type Rejection, runUnlessAborted, SYNC_TIMEOUT_MS, type SyncRun } from './syncRun';
 
-const COVER_DIRECTORY = 'covers';
 /** Not a JPEG, and too large. Sending the same file again cannot succeed. */
 const REFUSED_UPLOAD_STATUSES = [400, 413];
 
@@ -44,7 +44,8 @@ async function uploadCover(
 
   if (reply === null) {
     // A missing file rejects like a network failure, and would keep its item pending for ever.
-    if ((await fileStorage.listFiles(COVER_DIRECTORY)).includes(upload.path)) return 'failed';
+    if ((await fileStorage.listFiles(PERSONAL_COVER_DIRECTORY)).includes(upload.path))
+      return 'failed';
     await writeStatement(run, buildClearCoverPath(upload));
     return 'done';
   }
@@ -70,7 +71,7 @@ export async function uploadCovers(run: SyncRun): Promise<UploadResult> {
 export async function downloadCovers(run: SyncRun): Promise<void> {
   const { apiUrl, fileTransfer } = run.services;
   for (const key of await findCoverKeysToDownload(run.database, run.userId)) {
-    const path = `${COVER_DIRECTORY}/${key}.jpg`;
+    const path = `${PERSONAL_COVER_DIRECTORY}/${key}.jpg`;
     const request = {
       url: `${apiUrl}/covers/${key}`,
       headers: run.headers,

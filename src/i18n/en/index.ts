@@ -1,9 +1,12 @@
-export { common } from './common';
-export { collection } from './collection';
-export { editionDetail } from './editionDetail';
+export { account } from './account';
 export { ads } from './ads';
+export { collection } from './collection';
+export { common } from './common';
+export { editionDetail } from './editionDetail';
 export { paywall } from './paywall';
 export { search } from './search';
+export { settings } from './settings';
+export { sync } from './sync';
 export { titleDetail } from './titleDetail';
 export { itemForm } from './itemForm';
 export { manualEntry } from './manualEntry';

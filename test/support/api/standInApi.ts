@@ -1,4 +1,5 @@
 import { editions, titles } from '../fixtures';
+import { addAccountRoutes } from './accountRoutes';
 import { addCatalogRoutes, type Catalog } from './catalogRoutes';
 import { createRouter } from './router';
 
@@ -14,7 +15,12 @@ export function createStandInApi(overrides: Partial<Catalog> = {}) {
     ...overrides,
   };
   addCatalogRoutes(router, catalog);
-  return { url: 'https://api.test', ...router, catalog };
+  return {
+    url: 'https://api.test',
+    ...router,
+    catalog,
+    accounts: addAccountRoutes(router, catalog),
+  };
 }
 
 export type StandInApi = ReturnType<typeof createStandInApi>;

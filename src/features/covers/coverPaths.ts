@@ -1,3 +1,4 @@
+export const PERSONAL_COVER_DIRECTORY = 'covers';
 export const OFFLINE_COVER_DIRECTORY = 'offline-covers';
 
 /** `imageUrl` holds the image's version, so a replaced image gets another file. */
