@@ -54,7 +54,7 @@ export interface ParsedRow {
 }
 
 // These patterns apply to normalized text.
-const NON_VIDEO_TYPE = /^(e ?book|livre|(video ?|board ?)?game|jeux?|music|musique|cd|vinyle?)s?\b/;
+const NON_VIDEO_TYPE = /^((e ?)?book|livre|(video ?|board ?)?game|jeux?|music|musique|cd|vinyle?)s?\b/;
 const OWNED_STATUS = /^((in |my )?collection|for sale|owned|a vendre)$/;
 const NOT_OWNED_STATUS = /\b(wish ?list|souhaits?|envies?|a acheter|vendu|sold|on order)\b/;
 const WATCHED_STATUS = /^(completed|watched|vu)$/;
