@@ -30,14 +30,14 @@ textarea {
 
 .dev-panel-handle {
   position: fixed;
-  top: 38%;
-  right: 0;
-  padding: 10px 2px;
+  top: 0;
+  left: 50%;
+  translate: -50%;
+  padding: 1px 10px 2px;
   border: 0;
-  border-radius: 6px 0 0 6px;
+  border-radius: 0 0 6px 6px;
   background: #1f66c1;
   color: #fff;
   font: 11px 'GeistMono-Regular';
-  writing-mode: vertical-rl;
   cursor: pointer;
 }
