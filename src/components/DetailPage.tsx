@@ -40,14 +40,10 @@ export function DetailPage({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(
-    (event) => scrollOffset.set(event.contentOffset.y),
-    [scrollOffset],
-  );
-  const barOpacity = useAnimatedStyle(
-    () => ({ opacity: interpolate(scrollOffset.get(), [0, BAR_FADE_DISTANCE], [0, 1], 'clamp') }),
-    [scrollOffset],
-  );
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const barOpacity = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), [0, BAR_FADE_DISTANCE], [0, 1], 'clamp'),
+  }));
   const sideInsets = { paddingLeft: insets.left + GUTTER, paddingRight: insets.right + GUTTER };
 
   return (

@@ -27,10 +27,7 @@ export function SheetPanel({ onDismiss, children, style }: SheetPanelProps): Rea
   useEffect(() => {
     offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
   }, [offset]);
-  const position = useAnimatedStyle(
-    () => ({ transform: [{ translateY: offset.get() }] }),
-    [offset],
-  );
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const drag = usePanGesture({
     onUpdate: (event) => {
       'worklet';

@@ -28,7 +28,7 @@ export function Skeleton({
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
       style={[{ width, height, borderRadius: radius, backgroundColor: colors.elevated }, pulse]}

@@ -16,14 +16,11 @@ interface ToggleProps {
 
 export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
-      ],
-    }),
-    [value],
-  );
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
+    ],
+  }));
   return (
     <Touchable
       role="switch"

@@ -11,6 +11,8 @@ import type { Database } from './database';
 import { toListColumn } from './editions';
 import { findItemsByIds } from './itemQueries';
 
+export const PAGE_SIZE = 48;
+
 export const SORT_KEYS = ['title', 'added', 'year', 'format'] as const;
 export const SORT_DIRECTIONS = ['ascending', 'descending'] as const;
 

@@ -1,3 +1,5 @@
+import { getTitleHue } from '../lib/domain';
+
 export type ColorScheme = 'dark' | 'light';
 
 const dark = {
@@ -81,8 +83,7 @@ export function withOpacity(hexColor: string, opacity: number): string {
 
 /** Returns a dark gradient whose hue depends only on `title`. */
 export function getTitleGradient(title: string): string {
-  let hue = 0;
-  for (const character of title) hue = (hue * 31 + character.charCodeAt(0)) % 360;
+  const hue = getTitleHue(title);
   return `linear-gradient(160deg, hsl(${hue}, 44%, 29%), hsl(${(hue + 24) % 360}, 46%, 11%))`;
 }
 

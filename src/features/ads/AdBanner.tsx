@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -15,6 +16,8 @@ import { MAX_AD_FONT_SCALE } from './AdCreative';
 import { HouseAdSlot } from './HouseAdSlot';
 
 const SLOT_HEIGHT = 48;
+/** Separates the ad's touch target from the tab bar's. */
+const PADDING = 6;
 
 /**
  * The free tier's banner. It is the last child of its screen's column, so it covers nothing, and
@@ -23,6 +26,7 @@ const SLOT_HEIGHT = 48;
 export function AdBanner({ placement }: Pick<AdSlotProps, 'placement'>): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const { services, entitlementRefreshStore } = useRuntime();
   const isPremium = useIsPremium();
@@ -41,7 +45,13 @@ export function AdBanner({ placement }: Pick<AdSlotProps, 'placement'>): ReactEl
   };
   const houseAd = <HouseAdSlot {...slotProps} />;
   return (
-    <View style={[styles.banner, isKeyboardVisible && styles.hidden]}>
+    <View
+      style={[
+        styles.banner,
+        { marginBottom: -insets.bottom, paddingBottom: insets.bottom + PADDING },
+        isKeyboardVisible && styles.hidden,
+      ]}
+    >
       <View style={[styles.frame, { height: SLOT_HEIGHT * fontScale }]}>
         {hasRefreshed && (
           <View role="complementary" aria-label={t('ads.label')} style={styles.slot}>
@@ -59,9 +69,8 @@ export function AdBanner({ placement }: Pick<AdSlotProps, 'placement'>): ReactEl
 }
 
 const useStyles = createStyles((colors) => ({
-  // The padding separates the ad's touch target from the tab bar's.
   banner: {
-    paddingVertical: 6,
+    paddingTop: PADDING,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -5,19 +5,21 @@ import { useWindowDimensions, View } from 'react-native';
 import { useGenreCovers } from '../../api/useGenreCovers';
 import { removeDuplicates } from '../../lib/arrays';
 import { GENRES } from '../../lib/domain';
+import { useLayout } from '../../responsive/layout';
 import { withOpacity } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { CatalogCover } from '../covers/CatalogCover';
 
-const COVER_WIDTH = 96;
+const COVER_WIDTH = { phone: 96, tablet: 140 };
 const GAP = 10;
 const ROW_COUNT = 4;
 
 /** A tilted wall of the catalog's covers that fades into the page. With no connection, it shows fallbacks. */
-export function CoverWall({ height }: { height: number }): ReactElement {
+export function CoverWall({ minHeight }: { minHeight: number }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const columnCount = Math.ceil(useWindowDimensions().width / (COVER_WIDTH + GAP)) + 1;
+  const coverWidth = useLayout().isTablet ? COVER_WIDTH.tablet : COVER_WIDTH.phone;
+  const columnCount = Math.ceil(useWindowDimensions().width / (coverWidth + GAP)) + 1;
   const genres = useGenreCovers().data ?? [];
   const posterUrls = removeDuplicates(genres.flatMap((genre) => genre.posterUrls));
 
@@ -28,13 +30,13 @@ export function CoverWall({ height }: { height: number }): ReactElement {
         key={index}
         title={t(`common.genres.${genre}`)}
         imageUrl={posterUrls[index % posterUrls.length] ?? null}
-        width={COVER_WIDTH}
+        width={coverWidth}
       />
     );
   }
 
   return (
-    <View aria-hidden style={[styles.frame, { height }]}>
+    <View aria-hidden style={[styles.frame, { minHeight }]}>
       <View style={styles.wall}>
         {Array.from({ length: ROW_COUNT }, (_row, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
@@ -50,8 +52,8 @@ export function CoverWall({ height }: { height: number }): ReactElement {
 }
 
 const useStyles = createStyles(({ background }) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  wall: { gap: GAP, transform: [{ rotate: '-8deg' }] },
+  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  wall: { position: 'absolute', gap: GAP, transform: [{ rotate: '-8deg' }] },
   row: { flexDirection: 'row', gap: GAP },
   fade: {
     position: 'absolute',

@@ -8,12 +8,11 @@ import {
   type ListingFilters,
   type ListingQuery,
   NO_FILTERS,
+  PAGE_SIZE,
 } from '../../database/listing';
 import { usePreference } from '../../state/hooks';
 import { useLocalQuery } from '../../state/useLocalQuery';
 import { useIsPremium } from '../billing/usePremiumGate';
-
-export const PAGE_SIZE = 48;
 
 /** Without Premium the stored filters are kept, but not applied. */
 export function useAppliedFilters(): ListingFilters {
