@@ -5,6 +5,8 @@ import type { DevSettingsStore } from './devSettings';
 import { SimulatedCameraView } from './SimulatedCameraView';
 
 const FRAMES_PER_SAMPLE = 5;
+/** The app reads a code again only after it has left the view, for about two seconds. */
+const FRAMES_BEFORE_REPEAT = 20;
 
 export interface SwitchableCamera extends CameraService {
   /** Puts `code` in the next frames that the camera delivers. */
@@ -18,6 +20,7 @@ export function createSwitchableCamera(
 ): SwitchableCamera {
   const isDenied = (): boolean => settings.getState().camera === 'denied';
   let sampleFrames: string[][] = [];
+  let previousCode: string | null = null;
 
   function CameraView(props: CameraViewProps): ReactElement | null {
     const { isActive, onFrame, onUnavailable } = props;
@@ -52,7 +55,11 @@ export function createSwitchableCamera(
     getPermission: async () => (isDenied() ? 'denied' : host.getPermission()),
     requestPermission: async () => (isDenied() ? 'denied' : host.requestPermission()),
     scanBarcode(code) {
-      sampleFrames = Array.from({ length: FRAMES_PER_SAMPLE }, () => [code]);
+      sampleFrames = [
+        ...Array.from({ length: code === previousCode ? FRAMES_BEFORE_REPEAT : 0 }, () => []),
+        ...Array.from({ length: FRAMES_PER_SAMPLE }, () => [code]),
+      ];
+      previousCode = code;
     },
   };
 }

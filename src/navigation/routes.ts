@@ -44,5 +44,13 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Paywall: { feature?: PremiumFeature } | undefined;
-  ManualEntry: { barcode?: string; title?: string; titleId?: string } | undefined;
+  ManualEntry:
+    | {
+        barcode?: string;
+        title?: string;
+        titleId?: string;
+        /** Set by Scan, with the reason why the disc has no catalog edition. */
+        scanOutcome?: 'unknown' | 'unreachable' | 'unreadable';
+      }
+    | undefined;
 };

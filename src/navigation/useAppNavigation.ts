@@ -18,7 +18,7 @@ export function useOpenTab(): (target: NavigatorScreenParams<TabRoutes>) => void
   return useCallback((target) => navigation.navigate('Tabs', target, { pop: true }), [navigation]);
 }
 
-/** Targets for useOpenTab. Each shows the first screen of its tab. */
+/** Targets for useOpenTab. All but `item` show the first screen of a tab. */
 export const tabTargets = {
   scan: (): NavigatorScreenParams<TabRoutes> => ({
     screen: 'ScanTab',
@@ -31,6 +31,10 @@ export const tabTargets = {
   collection: (): NavigatorScreenParams<TabRoutes> => ({
     screen: 'CollectionTab',
     params: { screen: 'Collection', pop: true },
+  }),
+  item: (itemId: string): NavigatorScreenParams<TabRoutes> => ({
+    screen: 'CollectionTab',
+    params: { screen: 'EditionDetail', params: { itemId }, initial: false },
   }),
   findInCollection: (): NavigatorScreenParams<TabRoutes> => ({
     screen: 'CollectionTab',

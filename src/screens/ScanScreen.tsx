@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
-import { ScreenHeader } from '../components/ScreenHeader';
+import { ScanView } from '../features/scan/ScanView';
+import { ThemeProvider } from '../theme/ThemeProvider';
 
+/** Dark in both schemes, because its controls lie over the camera's image. */
 export function ScanScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Screen>
-      <ScreenHeader title={t('common.tabs.scan')} />
-    </Screen>
+    <ThemeProvider scheme="dark">
+      <ScanView />
+    </ThemeProvider>
   );
 }

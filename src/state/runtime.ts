@@ -13,6 +13,7 @@ import {
 import type { OfflineCoverState } from './offlineCovers';
 import { loadPersistedStore } from './persistedStore';
 import { type Preferences, preferencesSchema } from './preferences';
+import type { ScanSessionState } from './scanSession';
 import { loadSessionStore, type SessionState } from './session';
 import type { ToastState } from './toasts';
 
@@ -28,6 +29,7 @@ export interface Runtime {
   sessionStore: StoreApi<SessionState>;
   connectivityStore: StoreApi<{ isOnline: boolean }>;
   offlineCoverStore: StoreApi<OfflineCoverState>;
+  scanSessionStore: StoreApi<ScanSessionState>;
   toastStore: StoreApi<ToastState>;
 }
 
@@ -67,6 +69,7 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
       storedPaths: new Set(),
       missingCount: 0,
     })),
+    scanSessionStore: createStore<ScanSessionState>(() => ({ savedCount: 0, lastChange: null })),
     toastStore: createStore<ToastState>(() => ({ toast: null })),
   };
 }

@@ -13,7 +13,7 @@ const optionalText = z
 
 export const barcodeSchema = z.string().transform(normalizeBarcode).pipe(z.string());
 
-const yearSchema = z
+export const yearSchema = z
   .string()
   .regex(/^\d{4}$/)
   .transform(Number)

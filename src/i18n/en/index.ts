@@ -11,3 +11,4 @@ export { titleDetail } from './titleDetail';
 export { itemForm } from './itemForm';
 export { manualEntry } from './manualEntry';
 export { ownership } from './ownership';
+export { scan } from './scan';
