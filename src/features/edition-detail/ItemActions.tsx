@@ -8,7 +8,6 @@ import { IconButton } from '../../components/IconButton';
 import type { OwnedItem } from '../../database/collectionItem';
 import { usePremiumGate } from '../billing/usePremiumGate';
 import { EditItemSheet } from '../item-form/EditItemSheet';
-import { EditItemSheet } from '../item-form/EditItemSheet';
 import { useWriteGate } from '../offline/WriteGate';
 import { DeleteItemSheet } from './DeleteItemSheet';
 import { useQuickEdit } from './useQuickEdit';
@@ -43,7 +42,6 @@ export function ItemActions({ item }: { item: OwnedItem }): ReactElement {
         variant="translucent"
         onPress={() => runIfWritable(() => setOpenSheet('delete'))}
       />
-      {openSheet === 'edit' && <EditItemSheet item={item} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'edit' && <EditItemSheet item={item} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'delete' && <DeleteItemSheet item={item} onClose={() => setOpenSheet(null)} />}
     </>
