@@ -51,7 +51,7 @@ export function addCatalogRoutes({ addRoute }: Router, catalog: Catalog) {
     const ean = normalizeBarcode(params.code);
     if (ean === null) return buildErrorResponse(400, 'invalid_barcode');
     const editions = catalog.editions.filter((edition) => edition.ean === ean);
-    return editions.length > 0 ? { editions } : buildErrorResponse(404, 'barcode_not_found');
+    return editions.length > 0 ? { editions } : buildErrorResponse(404, 'edition_not_found');
   });
 
   addRoute('GET', '/catalog/search', ({ query }) => {
