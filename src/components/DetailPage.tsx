@@ -20,7 +20,8 @@ const BACKDROP_HEIGHT = 400;
 const BAR_FADE_DISTANCE = 60;
 
 interface DetailPageProps {
-  title: string;
+  /** Null while the page loads, when it has no backdrop. */
+  title: string | null;
   coverUri: string | null;
   onBack?: () => void;
   /** Icon buttons at the end of the top bar. */
@@ -48,7 +49,9 @@ export function DetailPage({
 
   return (
     <View style={styles.page}>
-      <CoverBackdrop title={title} uri={coverUri} height={insets.top + BACKDROP_HEIGHT} />
+      {title !== null && (
+        <CoverBackdrop title={title} uri={coverUri} height={insets.top + BACKDROP_HEIGHT} />
+      )}
       <View
         style={[
           styles.bar,

@@ -23,3 +23,11 @@ export function groupBy<Value, Key>(
   }
   return groups;
 }
+
+/** Keeps the last value of each key, at the position of the first. */
+export function removeDuplicatesBy<Value>(
+  values: readonly Value[],
+  getKey: (value: Value) => string,
+): Value[] {
+  return [...new Map(values.map((value) => [getKey(value), value])).values()];
+}

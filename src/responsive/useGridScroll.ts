@@ -1,0 +1,51 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useRef } from 'react';
+
+interface GridScroll {
+  scrollToItem: (itemIndex: number) => void;
+  /** For a FlashList of row indexes that has `key={columnCount}`. */
+  listProps: {
+    ref: RefObject<FlashListRef<number> | null>;
+    onLoad: () => void;
+    onScroll: () => void;
+  };
+}
+
+/**
+ * Keeps a grid on the same item when a rotation changes `columnCount`. It returns to the top when
+ * `contentKey` changes, and when the user taps the current tab.
+ */
+export function useGridScroll(
+  columnCount: number,
+  rowCount: number,
+  contentKey: unknown,
+): GridScroll {
+  const listRef = useRef<FlashListRef<number>>(null);
+  const firstVisibleItemIndex = useRef(0);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    firstVisibleItemIndex.current = 0;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [contentKey]);
+
+  function scrollToItem(itemIndex: number): void {
+    const index = Math.min(Math.floor(itemIndex / columnCount), rowCount - 1);
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  return {
+    scrollToItem,
+    listProps: {
+      ref: listRef,
+      onLoad: () => {
+        if (firstVisibleItemIndex.current > 0) scrollToItem(firstVisibleItemIndex.current);
+      },
+      onScroll: () => {
+        firstVisibleItemIndex.current =
+          (listRef.current?.getFirstVisibleIndex() ?? 0) * columnCount;
+      },
+    },
+  };
+}
