@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ListingQuery } from '../../database/listing';
 import { useCoverGrid } from '../../responsive/coverGrid';
 import { useMeasuredSize } from '../../responsive/useMeasuredSize';
+import { BackupReminder } from '../auth/BackupReminder';
 import { CollectionHeader } from './CollectionHeader';
 import { EmptyCollection } from './EmptyCollection';
 import { ItemGrid } from './ItemGrid';
@@ -59,6 +60,7 @@ export function CollectionBrowser({
       ) : (
         <ScreenHeader title={t('common.tabs.collection')} />
       )}
+      {counts && find.text === '' && <BackupReminder itemCount={counts.totalCount} />}
       <View onLayout={handleLayout} style={styles.body}>
         {renderBody()}
       </View>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { tabTargets, useOpenTab } from '../../navigation/useAppNavigation';
+import { ExistingAccountButton } from '../auth/ExistingAccountButton';
 
 export function EmptyCollection(): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function EmptyCollection(): ReactElement {
         variant="secondary"
         onPress={() => openTab(tabTargets.search())}
       />
+      <ExistingAccountButton />
     </EmptyState>
   );
 }

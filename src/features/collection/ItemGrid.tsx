@@ -8,6 +8,7 @@ import { findInitialOffset, type ListingQuery } from '../../database/listing';
 import { useCoverGrid } from '../../responsive/coverGrid';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { GUTTER } from '../../theme/metrics';
+import { useSyncRefresh } from '../sync/useSyncRefresh';
 import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from './AlphabetIndex';
 import { ItemTile } from './ItemTile';
 
@@ -33,6 +34,7 @@ export function ItemGrid({
   onOpenItem,
 }: ItemGridProps): ReactElement {
   const { database, services } = useRuntime();
+  const refreshControl = useSyncRefresh();
   const listRef = useRef<FlashListRef<number>>(null);
   const firstVisibleItemIndex = useRef(0);
   useScrollToTop(listRef);
@@ -88,6 +90,7 @@ export function ItemGrid({
         ref={listRef}
         data={rowIndexes}
         renderItem={renderRow}
+        refreshControl={refreshControl}
         onLoad={() => {
           if (firstVisibleItemIndex.current > 0) scrollToItem(firstVisibleItemIndex.current);
         }}

@@ -14,6 +14,7 @@ import { useLayout } from '../../responsive/layout';
 import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/metrics';
 import { useCoverUri } from '../covers/useCoverUri';
+import { ItemSyncStatus } from '../sync/ItemSyncStatus';
 import { IncludedTitles } from './IncludedTitles';
 import { ItemActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
@@ -71,6 +72,7 @@ export function EditionDetail({ item, onBack }: EditionDetailProps): ReactElemen
           </Text>
         </View>
       </View>
+      <ItemSyncStatus item={item} />
       <View style={styles.prices}>
         <FigureCard
           label={t('editionDetail.paid')}
