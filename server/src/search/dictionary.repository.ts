@@ -10,7 +10,8 @@ export class DictionaryRepository {
   findWords(candidates: string[]): Promise<Set<string>> {
     return this.selectWords(
       'dictionary_words',
-      "SELECT word FROM search_words WHERE word = ANY(string_to_array($1, ' '))",
+      // The subquery keeps the planner from estimating each element, which costs more than the probes.
+      "SELECT word FROM search_words WHERE word = ANY((SELECT string_to_array($1, ' '))::text[])",
       candidates,
     );
   }

@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { getIndexWords, getTitleKey } from './words.js';
+import { getIndexEntries, getTitleKey, SHORT_PREFIX_MARKER } from './words.js';
 
 type Connection = pg.ClientBase | pg.Pool;
 
@@ -54,7 +54,7 @@ async function insertRows(connection: Connection, ids: string[]): Promise<void> 
     id,
     title_key: getTitleKey(title),
     original_title_key: originalTitle === null ? null : getTitleKey(originalTitle),
-    words: getIndexWords(`${title} ${originalTitle ?? ''}`),
+    words: getIndexEntries(`${title} ${originalTitle ?? ''}`),
   }));
   await connection.query(
     `INSERT INTO search_titles (title_id, title_key, original_title_key, document, ${COPIED_COLUMNS})
@@ -70,7 +70,8 @@ async function insertRows(connection: Connection, ids: string[]): Promise<void> 
 async function updateDictionary(connection: Connection): Promise<void> {
   await connection.query(`
     WITH current_words AS (
-      SELECT DISTINCT unnest(tsvector_to_array(document)) COLLATE "C" AS word FROM search_titles
+      SELECT DISTINCT word COLLATE "C" FROM search_titles, unnest(tsvector_to_array(document)) AS word
+      WHERE NOT starts_with(word, '${SHORT_PREFIX_MARKER}')
     ), deleted_words AS (
       DELETE FROM search_words
       WHERE word IN (SELECT word FROM search_words EXCEPT SELECT word FROM current_words)

@@ -23,7 +23,7 @@ export const searchTitles = pgTable(
     /** `getTitleKey` of each name. */
     titleKey: bytewiseText('title_key').notNull(),
     originalTitleKey: bytewiseText('original_title_key'),
-    /** `getIndexWords` of both names. */
+    /** `getIndexEntries` of both names. */
     document: tsvector('document').notNull(),
     mediaType: text('media_type', { enum: MEDIA_TYPES }).notNull(),
     year: integer('year'),

@@ -1,3 +1,5 @@
+import { getShortPrefixEntry } from './words.js';
+
 /**
  * What a title must contain: for each word of a query, one of its alternatives. An alternative is
  * a word from `splitWords`, or two of them with a space between.
@@ -17,9 +19,9 @@ export function toWordPattern(words: string[]): WordPattern {
 export function toTsquery(patterns: WordPattern[], mode: LastWordMode): string {
   const clauses = patterns.map((pattern) =>
     pattern.map((alternatives, index) => {
-      const suffix = mode === 'prefix' && index === pattern.length - 1 ? ':*' : '';
+      const isPrefix = mode === 'prefix' && index === pattern.length - 1;
       // The words hold only letters and digits, so they cannot be read as operators.
-      const terms = alternatives.map((text) => `${text.replaceAll(' ', ' & ')}${suffix}`);
+      const terms = alternatives.map((text) => isPrefix ? (getShortPrefixEntry(text) ?? `${text}:*`) : text.replace(' ', ' & '));
       return `(${terms.join(' | ')})`;
     }),
   );

@@ -6,6 +6,9 @@ const MAX_WORD_LENGTH = 64;
 const MAX_WORD_COUNT = 60;
 const MAX_JOINED_PART_COUNT = 8;
 
+/** No word starts with it. */
+export const SHORT_PREFIX_MARKER = '_';
+
 // Joined, "d'une" and "l'une" would fill the results for "dune" and "lune".
 const MISLEADING_JOINS = new Set(['d une', 'l une']);
 
@@ -25,12 +28,27 @@ export function getTitleKey(text: string): string {
   return truncateText(splitWords(text).join(''), MAX_TITLE_LENGTH);
 }
 
-/** Returns every word by which a user may look for `title`, without duplicates. */
-export function getIndexWords(title: string): string[] {
+/** Returns every word by which a user may look for `title`. */
+function getIndexWords(title: string): string[] {
   const words = title.split(/\s+/).flatMap((token) => joinAdjacentParts(splitWords(token)));
   const digits = words.flatMap((word) => DIGIT_BY_ROMAN_NUMERAL.get(word) ?? []);
   const conjunctions = title.includes('&') ? ['et', 'and'] : [];
-  return [...new Set([...words, ...digits, ...conjunctions])];
+  return [...words, ...digits, ...conjunctions];
+}
+
+/**
+ * Returns the entry under which a prefix of one or two characters is indexed, or null for a longer
+ * one. GIN answers a prefix by collecting all of its rows, which is slow for the shortest ones.
+ */
+export function getShortPrefixEntry(prefix: string): string | null {
+  return [...prefix].length <= 2 ? `${SHORT_PREFIX_MARKER}${prefix}` : null;
+}
+
+/** Returns the words of `title` and the entries of their short prefixes. */
+export function getIndexEntries(title: string): string[] {
+  const words = getIndexWords(title);
+  const prefixes = words.flatMap((word) => [truncateText(word, 1), truncateText(word, 2)]);
+  return [...new Set([...words, ...prefixes.flatMap((prefix) => getShortPrefixEntry(prefix) ?? [])])];
 }
 
 /** Users leave out hyphens, apostrophes and dots: "Spider-Man" gives spider, man and spiderman. */
