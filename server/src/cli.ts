@@ -4,6 +4,7 @@ import { registerGrantEntitlementCommand } from './billing/grant-entitlement.com
 import { registerImportCommands } from './catalog-import/import.command.js';
 import { unwrapQueryError } from './database/errors.js';
 import { registerMigrateCommand } from './database/migrate.command.js';
+import { registerRebuildSearchIndexCommand } from './search/rebuild-search-index.command.js';
 import { registerRotateSyncEpochCommand } from './sync/rotate-sync-epoch.command.js';
 import { registerRefreshTitlesCommand } from './tmdb/refresh-titles.command.js';
 
@@ -11,6 +12,7 @@ const program = new Command('cinerayon').description('Cinérayon staff jobs');
 registerMigrateCommand(program);
 registerImportCommands(program);
 registerRefreshTitlesCommand(program);
+registerRebuildSearchIndexCommand(program);
 registerGrantEntitlementCommand(program);
 registerDeleteAccountCommand(program);
 registerRotateSyncEpochCommand(program);

@@ -1,15 +1,19 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
+import { json } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { type Config, configProvider } from '../config/config.js';
 import { MAX_COVER_BYTES } from '../domain/limits.js';
 import { createAssetRouter } from '../pages/assets.js';
 import { createPageHeaders } from '../pages/page-headers.js';
+import { replyToClientError } from './client-error.js';
 import { createRawBodyParser } from './raw-body.js';
 
-const MAX_JSON_BODY_SIZE = '4mb';
+// Validation costs time per element, so only a push, which needs a session, may be large.
+const MAX_JSON_BODY_SIZE = '100kb';
+const MAX_PUSH_BODY_SIZE = '4mb';
 const MAX_BILLING_EVENT_BYTES = 16 * 1024;
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
@@ -17,6 +21,7 @@ const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
 export function configureApp(app: NestExpressApplication): void {
   const config = app.get<Config>(configProvider.KEY);
   app.useLogger(app.get(Logger));
+  app.getHttpServer().on('clientError', replyToClientError);
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   // Images are embedded by pages of other origins.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
@@ -33,5 +38,6 @@ export function configureApp(app: NestExpressApplication): void {
   app.use(['/auth/sign-in', '/auth/code', '/web'], createPageHeaders(config));
   app.use('/covers', createRawBodyParser(MAX_COVER_BYTES));
   app.use('/billing/events', createRawBodyParser(MAX_BILLING_EVENT_BYTES));
+  app.use('/sync/push', json({ limit: MAX_PUSH_BODY_SIZE }));
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
 }

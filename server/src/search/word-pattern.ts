@@ -21,7 +21,9 @@ export function toTsquery(patterns: WordPattern[], mode: LastWordMode): string {
     pattern.map((alternatives, index) => {
       const isPrefix = mode === 'prefix' && index === pattern.length - 1;
       // The words hold only letters and digits, so they cannot be read as operators.
-      const terms = alternatives.map((text) => isPrefix ? (getShortPrefixEntry(text) ?? `${text}:*`) : text.replace(' ', ' & '));
+      const terms = alternatives.map((text) =>
+        isPrefix ? (getShortPrefixEntry(text) ?? `${text}:*`) : text.replace(' ', ' & '),
+      );
       return `(${terms.join(' | ')})`;
     }),
   );

@@ -1,6 +1,8 @@
 import { MAX_TITLE_LENGTH } from '../domain/limits.js';
 import { normalizeText } from '../domain/text.js';
 
+// Stored rows follow these rules: after a change, run the `rebuild-search-index` command.
+
 // Normalization can lengthen a text many times over, and index entries have a size limit.
 const MAX_WORD_LENGTH = 64;
 const MAX_WORD_COUNT = 60;
@@ -48,7 +50,9 @@ export function getShortPrefixEntry(prefix: string): string | null {
 export function getIndexEntries(title: string): string[] {
   const words = getIndexWords(title);
   const prefixes = words.flatMap((word) => [truncateText(word, 1), truncateText(word, 2)]);
-  return [...new Set([...words, ...prefixes.flatMap((prefix) => getShortPrefixEntry(prefix) ?? [])])];
+  return [
+    ...new Set([...words, ...prefixes.flatMap((prefix) => getShortPrefixEntry(prefix) ?? [])]),
+  ];
 }
 
 /** Users leave out hyphens, apostrophes and dots: "Spider-Man" gives spider, man and spiderman. */
