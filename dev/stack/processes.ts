@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { ROOT_DIRECTORY } from './paths';
@@ -52,11 +52,15 @@ export async function startNodeServer(
     await exited;
     clearTimeout(timer);
   });
+  await waitUntilResponding(child, readyUrl);
+}
 
+export async function waitUntilResponding(child: ChildProcess, readyUrl: string): Promise<void> {
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await isResponding(readyUrl))) {
     const exitReason = child.exitCode ?? child.signalCode;
-    if (exitReason !== null) throw new Error(`${args[0]} exited with ${exitReason} at start`);
+    if (exitReason !== null)
+      throw new Error(`${child.spawnargs[1]} exited with ${exitReason} at start`);
     if (Date.now() > deadline) {
       throw new Error(`${readyUrl} did not answer within ${START_TIMEOUT_MS} ms`);
     }

@@ -2,18 +2,18 @@ import { z } from 'zod';
 
 import { callApi } from '../../api/client';
 import { parseJsonAs } from '../../lib/json';
-import type { Runtime } from '../../state/runtime';
+import type { AccountRuntime } from './accountRuntime';
 import { getAuthHeaders, isTokenRefusal } from './authRequests';
 
 const ENDED_TOKENS_KEY = 'endedTokens';
 
-async function readEndedTokens({ services }: Runtime): Promise<string[]> {
+async function readEndedTokens({ services }: AccountRuntime): Promise<string[]> {
   const text = await services.secureStorage.getItem(ENDED_TOKENS_KEY);
   return parseJsonAs(text, z.array(z.string())) ?? [];
 }
 
 function updateEndedTokens(
-  runtime: Runtime,
+  runtime: AccountRuntime,
   update: (tokens: string[]) => string[],
 ): Promise<void> {
   const { secureStorage } = runtime.services;
@@ -25,12 +25,12 @@ function updateEndedTokens(
 }
 
 /** Keeps a token in the keychain until the server has revoked it, so a sign-out works offline. */
-export function addEndedToken(runtime: Runtime, token: string): Promise<void> {
+export function addEndedToken(runtime: AccountRuntime, token: string): Promise<void> {
   return updateEndedTokens(runtime, (tokens) => [...tokens, token]);
 }
 
 /** Never rejects. A token that the server does not answer for stays for the next call. */
-export async function revokeEndedTokens(runtime: Runtime): Promise<void> {
+export async function revokeEndedTokens(runtime: AccountRuntime): Promise<void> {
   try {
     for (const token of await readEndedTokens(runtime)) {
       const headers = getAuthHeaders(token);

@@ -6,8 +6,8 @@ import {
   markSignedOut,
 } from '../../database/accounts';
 import type { SqlStatement } from '../../services/storage';
-import type { Runtime } from '../../state/runtime';
 import { removeStoredSession, type Session, storeSession } from '../../state/session';
+import type { AccountRuntime } from './accountRuntime';
 import { getAuthHeaders, isTokenRefusal } from './authRequests';
 import { addEndedToken } from './endedTokens';
 
@@ -16,7 +16,7 @@ export type LocalDataChoice = 'keep' | 'remove';
 
 // The store changes under the database lock. That aborts a running sync before its next write.
 
-export function beginSession(runtime: Runtime, session: Session): Promise<void> {
+export function beginSession(runtime: AccountRuntime, session: Session): Promise<void> {
   return runtime.database.runExclusive(async () => {
     await storeSession(runtime.services.secureStorage, session);
     await markSignedIn(runtime.database, session.account);
@@ -25,7 +25,7 @@ export function beginSession(runtime: Runtime, session: Session): Promise<void> 
 }
 
 function endSession(
-  runtime: Runtime,
+  runtime: AccountRuntime,
   { statements = [], wasRefused = false }: { statements?: SqlStatement[]; wasRefused?: boolean },
 ): Promise<void> {
   return runtime.database.runExclusive(async () => {
@@ -36,7 +36,7 @@ function endSession(
 }
 
 /** Keeps all local data. Pending edits are sent when the same account signs in again. */
-export function endRefusedSession(runtime: Runtime): Promise<void> {
+export function endRefusedSession(runtime: AccountRuntime): Promise<void> {
   return endSession(runtime, { wasRefused: true }).catch((error: unknown) =>
     runtime.services.crashReporter.reportError(error, 'endRefusedSession'),
   );
@@ -44,7 +44,7 @@ export function endRefusedSession(runtime: Runtime): Promise<void> {
 
 /** Returns the session to use. The old token stays valid, so only a refusal is an error. */
 export async function renewSessionIfDue(
-  { api, database, services, sessionStore }: Runtime,
+  { api, database, services, sessionStore }: AccountRuntime,
   session: Session,
   signal: AbortSignal,
 ): Promise<Session> {
@@ -68,7 +68,7 @@ export async function renewSessionIfDue(
 }
 
 /** Completes on the device with no network. The sync engine then has the token revoked. */
-export async function signOut(runtime: Runtime, localData: LocalDataChoice): Promise<void> {
+export async function signOut(runtime: AccountRuntime, localData: LocalDataChoice): Promise<void> {
   const { session } = runtime.sessionStore.getState();
   if (session === null) return;
   await addEndedToken(runtime, session.token);
@@ -77,7 +77,10 @@ export async function signOut(runtime: Runtime, localData: LocalDataChoice): Pro
 }
 
 /** Changes local data only once the server has confirmed the deletion. */
-export async function deleteAccount(runtime: Runtime, localData: LocalDataChoice): Promise<void> {
+export async function deleteAccount(
+  runtime: AccountRuntime,
+  localData: LocalDataChoice,
+): Promise<void> {
   const { session } = runtime.sessionStore.getState();
   if (session === null) return;
   const headers = getAuthHeaders(session.token);

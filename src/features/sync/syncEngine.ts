@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError, NetworkError } from '../../api/errors';
 import { getRetryDelayMs } from '../../lib/backoff';
-import type { Runtime } from '../../state/runtime';
 import type { Session } from '../../state/session';
-import { revokeEndedTokens } from '../auth/endedTokens';
+import type { AccountRuntime } from '../auth/accountRuntime';
 import { getAuthHeaders, isTokenRefusal } from '../auth/authRequests';
+import { revokeEndedTokens } from '../auth/endedTokens';
 import { endRefusedSession, renewSessionIfDue } from '../auth/sessionLifecycle';
 import { syncCollection } from './syncCollection';
 import type { Rejection } from './syncRun';
@@ -38,7 +38,7 @@ export interface SyncEngine {
   start(): () => void;
 }
 
-export function createSyncEngine(runtime: Runtime): SyncEngine {
+export function createSyncEngine(runtime: AccountRuntime): SyncEngine {
   const { services, api, database, sessionStore, connectivityStore } = runtime;
   const statusStore = createStore<SyncStatus>(() => INITIAL_STATUS);
   const mutex = new Mutex();
