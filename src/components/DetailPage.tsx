@@ -45,12 +45,18 @@ export function DetailPage({
   const barOpacity = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [0, BAR_FADE_DISTANCE], [0, 1], 'clamp'),
   }));
+  // The backdrop leaves with the top of the page, so that small text never lies over it.
+  const backdropPosition = useAnimatedStyle(() => ({
+    transform: [{ translateY: -Math.max(0, scrollOffset.get()) }],
+  }));
   const sideInsets = { paddingLeft: insets.left + GUTTER, paddingRight: insets.right + GUTTER };
 
   return (
     <View style={styles.page}>
       {title !== null && (
-        <CoverBackdrop title={title} uri={coverUri} height={insets.top + BACKDROP_HEIGHT} />
+        <Animated.View style={backdropPosition}>
+          <CoverBackdrop title={title} uri={coverUri} height={insets.top + BACKDROP_HEIGHT} />
+        </Animated.View>
       )}
       <View
         style={[
@@ -85,7 +91,7 @@ export function DetailPage({
 }
 
 const useStyles = createStyles((colors) => ({
-  page: { flex: 1, backgroundColor: colors.background },
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   bar: {
     position: 'absolute',
     top: 0,

@@ -19,9 +19,9 @@ const COVER_WIDTH_RATIO = 0.35;
 
 /** Back to front. Offsets are fractions of a cover's width. */
 const COVER_POSITIONS = [
-  { posterIndex: 2, right: 1.5, bottom: -0.42, rotate: '-14deg' },
-  { posterIndex: 1, right: 0.12, bottom: -0.3, rotate: '13deg' },
-  { posterIndex: 0, right: 0.8, bottom: -0.12, rotate: '-1deg' },
+  { posterIndex: 2, right: 1.56, bottom: -0.3, rotate: '-12deg' },
+  { posterIndex: 1, right: 0.3, bottom: -0.3, rotate: '12deg' },
+  { posterIndex: 0, right: 0.93, bottom: -0.06, rotate: '0deg' },
 ];
 
 interface GenreTilesProps {
@@ -74,7 +74,7 @@ interface CoverFanProps {
 
 function CoverFan({ label, posterUrls, coverWidth }: CoverFanProps): ReactElement {
   return (
-    <View aria-hidden style={{ height: coverWidth * 1.34 }}>
+    <View aria-hidden style={{ height: coverWidth * 1.4 }}>
       {COVER_POSITIONS.map(({ posterIndex, right, bottom, rotate }) => (
         <View
           key={posterIndex}

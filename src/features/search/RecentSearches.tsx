@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useRecentSearches } from './useRecentSearches';
 
 export function RecentSearches({
@@ -53,7 +53,7 @@ export function RecentSearches({
 }
 
 const styles = StyleSheet.create({
-  list: { maxWidth: MAX_CONTENT_WIDTH, marginTop: -8 },
+  list: { marginTop: -8 },
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
   clear: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 8 },

@@ -38,7 +38,7 @@ export function ResultTile({ result, width, isSelected, onOpen }: ResultTileProp
     title.year,
     seriesLabel,
     hasTick && t('search.owned'),
-    isPossiblyOwned && t('search.possiblyOwnedLabel'),
+    isPossiblyOwned && t('ownership.possible_match'),
   ];
   // The line has room for the year and one word.
   const details =

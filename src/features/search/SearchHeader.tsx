@@ -33,7 +33,9 @@ export function SearchHeader({
 }: SearchHeaderProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { hasRail: isWide } = useLayout();
+  const { hasRail, isTablet } = useLayout();
+  // A phone in landscape has no height to spare for a second row.
+  const isInline = hasRail && !isTablet;
   const recentSearches = useRecentSearches();
   const { isLocked, runIfUnlocked } = usePremiumGate('filters');
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -47,7 +49,7 @@ export function SearchHeader({
     />
   );
   const controls = (
-    <View style={[styles.controls, isWide ? styles.inlineControls : styles.stackedControls]}>
+    <View style={[styles.controls, isInline ? styles.inlineControls : styles.stackedControls]}>
       <SearchField
         ref={fieldRef}
         label={t('search.field')}
@@ -76,8 +78,8 @@ export function SearchHeader({
 
   return (
     <View style={styles.header}>
-      <ScreenHeader title={t('common.tabs.search')}>{isWide && controls}</ScreenHeader>
-      {!isWide && controls}
+      <ScreenHeader title={t('common.tabs.search')}>{isInline && controls}</ScreenHeader>
+      {!isInline && controls}
       {children}
       {isFilterSheetOpen && (
         <SearchFilterSheet

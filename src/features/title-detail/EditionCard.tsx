@@ -14,6 +14,8 @@ import type { OwnershipsByEditionId } from './useEditionOwnerships';
 
 const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_STEP = 30;
+/** Fewer rows than this are not worth a button. */
+const MIN_HIDDEN_ROW_COUNT = 3;
 
 interface EditionCardProps {
   /** The group's accessible name. */
@@ -34,12 +36,13 @@ export function EditionCard({
 }: EditionCardProps): ReactElement {
   const { t } = useTranslation();
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
-  const hiddenEditions = new Set(
-    editions.filter(({ id }) => ownerships?.get(id)?.status !== 'same_edition').slice(rowLimit),
-  );
+  const extraEditions = editions
+    .filter(({ id }) => ownerships?.get(id)?.status !== 'same_edition')
+    .slice(rowLimit);
+  const hiddenEditions = new Set(extraEditions.length >= MIN_HIDDEN_ROW_COUNT ? extraEditions : []);
 
   function getRowText(edition: Edition): string {
-    const { name, details } = describeEdition(edition, titleName, t);
+    const { name, details } = describeEdition(t, edition, titleName);
     return joinDetails([...edition.includedFormats, name, details]);
   }
   const editionsByRowText = groupBy(editions, getRowText);

@@ -14,6 +14,7 @@ import type { OwnedItem } from '../../database/collectionItem';
 import { formatBarcode } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CatalogCover } from '../covers/CatalogCover';
+import { describeFormats } from '../ownership/describeOwnership';
 import type { Ownership } from '../ownership/getOwnershipStatus';
 import { describeEdition } from './describeEdition';
 
@@ -100,12 +101,11 @@ function useActionLabel({
   titleName,
 }: RowProps): (action: string, note?: string) => string {
   const { t } = useTranslation();
-  const { name, details } = describeEdition(edition, titleName, t);
-  const formats = edition.includedFormats.map((format) => t(`common.formats.${format}`));
+  const { name, details } = describeEdition(t, edition, titleName);
   return (action, note) =>
     t('titleDetail.editionActionLabel', {
       action,
-      edition: [formats.join(' + '), name, details, note].filter(Boolean).join(', '),
+      edition: [describeFormats(t, edition), name, details, note].filter(Boolean).join(', '),
     });
 }
 
@@ -125,7 +125,7 @@ function RowContent({
 }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { name, details } = describeEdition(edition, titleName, t);
+  const { name, details } = describeEdition(t, edition, titleName);
   const barcode = showsBarcode && edition.ean !== null ? formatBarcode(edition.ean) : '';
   return (
     <>

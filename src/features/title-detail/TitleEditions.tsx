@@ -5,12 +5,11 @@ import type { Edition, Title } from '../../api/types';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { isSameEdition } from '../../database/itemQueries';
-import { useLocalQuery } from '../../state/useLocalQuery';
-import { checkOwnership } from '../ownership/checkOwnership';
 import { EditionCard } from './EditionCard';
 import { groupEditions } from './editionGroups';
 import { ItemRow } from './EditionRow';
 import { useEditionOwnerships } from './useEditionOwnerships';
+import { useTitleOwnership } from './useTitleOwnership';
 
 interface TitleEditionsProps {
   title: Title;
@@ -21,9 +20,7 @@ interface TitleEditionsProps {
 export function TitleEditions({ title, onAdd }: TitleEditionsProps): ReactElement {
   const { t } = useTranslation();
   const ownerships = useEditionOwnerships(title.editions);
-  const { data: [titleOwnership] = [] } = useLocalQuery(['titleOwnership', title.id], (database) =>
-    checkOwnership(database, [{ kind: 'title', title }]),
-  );
+  const titleOwnership = useTitleOwnership(title);
   const isUncertain = titleOwnership?.status === 'possible_match';
   const unlistedItems = (titleOwnership?.items ?? []).filter(
     (item) => !title.editions.some((edition) => isSameEdition(edition, item.edition)),
@@ -33,7 +30,7 @@ export function TitleEditions({ title, onAdd }: TitleEditionsProps): ReactElemen
   return (
     <>
       {unlistedItems.length > 0 && (
-        <Section title={t(isUncertain ? 'titleDetail.possibleMatches' : 'titleDetail.ownEditions')}>
+        <Section title={t(isUncertain ? 'ownership.possible_match' : 'titleDetail.ownEditions')}>
           <ListCard>
             {unlistedItems.map((item) => (
               <ItemRow

@@ -14,6 +14,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { formatBarcode } from '../../lib/text';
 import { useCoverUri } from '../covers/useCoverUri';
+import { OwnedSummary } from './OwnedSummary';
 import { Synopsis } from './Synopsis';
 import { TitleEditions } from './TitleEditions';
 import { TitleHero } from './TitleHero';
@@ -47,6 +48,7 @@ export function TitlePage({
     <DetailPage title={title.title} coverUri={posterUri} onBack={onBack}>
       <View style={styles.sections}>
         <TitleHero title={title} />
+        <OwnedSummary title={title} />
         {barcode !== undefined && (
           <View style={styles.scannedDisc}>
             <Banner

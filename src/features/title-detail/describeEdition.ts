@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Edition } from '../../api/types';
 import { removeDuplicates } from '../../lib/arrays';
 import { joinDetails } from '../../lib/text';
+import { describeSeasons } from '../ownership/describeOwnership';
 
 const TITLE_SEPARATOR_PATTERN = /^\s*[:–—,-]\s+/;
 
@@ -16,16 +17,14 @@ function removeTitlePrefix(caseName: string, titleName: string): string {
 
 /** The two lines of an edition's row. On the page of `titleName`, the name does not repeat it. */
 export function describeEdition(
+  t: TFunction,
   edition: Edition,
   titleName: string | undefined,
-  t: TFunction,
 ): { name: string; details: string } {
   const caseName =
     titleName === undefined ? edition.title : removeTitlePrefix(edition.title, titleName);
   const seasonNumbers = edition.includedTitles[0]?.seasonNumbers ?? [];
-  const seasons =
-    seasonNumbers.length > 0 &&
-    t('common.seasons', { count: seasonNumbers.length, numbers: seasonNumbers.join(', ') });
+  const seasons = seasonNumbers.length > 0 && describeSeasons(t, seasonNumbers);
   const editionName = edition.editionName === edition.title ? null : edition.editionName;
   return {
     name:

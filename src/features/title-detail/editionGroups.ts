@@ -1,7 +1,7 @@
 import type { Edition } from '../../api/types';
 import type { Format } from '../../lib/domain';
 
-const FORMAT_ORDER: Format[] = ['uhd4k', 'bluray', 'dvd'];
+export const FORMAT_ORDER: Format[] = ['uhd4k', 'bluray', 'dvd'];
 
 export interface EditionGroups {
   /** The editions that hold this title alone. A format with none is left out. */

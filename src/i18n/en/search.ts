@@ -11,7 +11,6 @@ export const search = {
   corrected: 'Showing results for “{{text}}”',
   owned: 'Owned',
   possiblyOwned: 'Owned?',
-  possiblyOwnedLabel: 'You may already own this',
   nextPageFailed: 'More titles could not be loaded.',
   addManually: 'Add it manually',
   offline: {

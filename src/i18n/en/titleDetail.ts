@@ -9,7 +9,7 @@ export const titleDetail = {
   editionCount_other: '{{count}} editions',
   boxSets: 'In box sets',
   ownEditions: 'Your own editions',
-  possibleMatches: 'You may already own this',
+  ownedSummary: 'On your shelf: {{formats}}',
   standardEdition: 'Standard',
   add: 'Add',
   ownedInFormat: 'Already owned in this format',

@@ -14,7 +14,6 @@ export const search: Translation<typeof english> = {
   corrected: 'Résultats pour «\u00a0{{text}}\u00a0»',
   owned: 'Possédé',
   possiblyOwned: 'Possédé\u00a0?',
-  possiblyOwnedLabel: 'Vous l’avez peut-être déjà',
   nextPageFailed: 'Impossible de charger la suite.',
   addManually: 'L’ajouter à la main',
   offline: {
