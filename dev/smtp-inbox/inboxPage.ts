@@ -13,7 +13,7 @@ function renderMessage({ id, to, subject, code, receivedAt }: InboxMessage): str
   const time = new Date(receivedAt).toLocaleTimeString('en-GB');
   return `<li class="row">
     <span class="row-text">
-      <b>${escapeHtml(to)}</b>
+      <b>${escapeHtml(to).replace('@', '<wbr />@')}</b>
       <small>${time}${code ? '' : ` · ${escapeHtml(subject)}`} · <a href="/messages/${id}">Open</a></small>
     </span>
     ${code ? `<span class="code">${code}</span>` : ''}

@@ -145,8 +145,8 @@ a.chip[aria-current] {
 }
 
 .segments a[aria-current] {
-  border-color: var(--secondary-text);
-  background: var(--surface);
+  border-color: var(--accent-text);
+  background: var(--accent-tint);
 }
 
 .grid {
@@ -196,6 +196,14 @@ a.chip[aria-current] {
   grid-area: position;
 }
 
+.pagination [rel='next'] {
+  grid-area: next;
+}
+
+.pagination .button {
+  padding: 0;
+}
+
 .empty-state {
   display: grid;
   justify-items: center;
@@ -208,6 +216,18 @@ a.chip[aria-current] {
 @media (max-width: 599px) {
   .top-bar .secondary {
     display: none;
+  }
+
+  .chips {
+    flex: 1 0 100%;
+    gap: 6px;
+  }
+
+  .chips .chip {
+    flex-grow: 1;
+    justify-content: center;
+    padding: 0 9px;
+    font-size: 0.8125rem;
   }
 
   .find,

@@ -16,6 +16,13 @@
   scale: 1.3;
 }
 
+/* A dark cover would take the contrast from the dark text above it. */
+@media (prefers-color-scheme: light) {
+  .backdrop {
+    opacity: 0.12;
+  }
+}
+
 .back-link {
   justify-self: start;
   padding-left: 12px;
@@ -25,8 +32,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 24px;
-  width: min(100%, 1000px);
-  margin: 0 auto;
+  max-width: 1080px;
 }
 
 .item > .cover {
@@ -112,6 +118,8 @@
   }
 
   .item > .cover {
+    position: sticky;
+    top: 24px;
     width: 100%;
   }
 

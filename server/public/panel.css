@@ -117,12 +117,8 @@
 }
 
 .panel-account form {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: 0 12px;
-  margin: -8px -8px 0 0;
+  justify-items: center;
+  gap: 0;
   overflow-wrap: anywhere;
 }
 

@@ -19,3 +19,10 @@ test.each([
 ])('production refuses %s database address', (_kind, environment) => {
   expect(() => parseConfig({ ...environment, NODE_ENV: 'production' })).toThrow('DATABASE_URL');
 });
+
+test.each(['AUTH_SECRET', 'BILLING_WEBHOOK_SECRET', 'SMTP_URL', 'MAIL_FROM'])(
+  'production refuses the example %s',
+  (name) => {
+    expect(() => parseConfig({ ...example, NODE_ENV: 'production' })).toThrow(name);
+  },
+);

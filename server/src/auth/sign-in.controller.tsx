@@ -12,10 +12,14 @@ import { type SignInRequest, signInRequestSchema } from './auth.dto.js';
 import { AuthorizationService } from './authorization.service.js';
 import { EmailCodeService } from './email-code.service.js';
 import { SessionsService, WEB_SESSION_LIFETIME_MS } from './sessions.service.js';
+import { getCodePath } from './sign-in-paths.js';
 import { CodePage } from './views/code-page.js';
 import { EmailPage } from './views/email-page.js';
 
-const emailFormSchema = z.object({ email: z.string().max(1000) });
+const emailFormSchema = z.object({
+  email: z.string().max(1000),
+  resend: z.stringbool().optional(),
+});
 const codeFormSchema = z.object({ code: z.string().max(1000) });
 
 const SEND_ERROR_STATUSES = {
@@ -62,16 +66,18 @@ export class SignInController {
       response.status(SEND_ERROR_STATUSES[result.error]);
       sendPage(response, <EmailPage request={query} email={form.email} error={result.error} />);
     } else {
-      response.redirect(HttpStatus.SEE_OTHER, `/auth/code/${result.attemptId}?lang=${language}`);
+      response.redirect(HttpStatus.SEE_OTHER, getCodePath(result.attemptId, query, form.resend));
     }
   }
 
   @Get('code/:id')
   async showCodePage(
     @Param({ schema: idParamsSchema }) params: IdParams,
+    @Query('resent') resent: unknown,
     @Res() response: Response,
   ): Promise<void> {
-    sendPage(response, <CodePage attempt={await this.emailCodeService.getAttempt(params.id)} />);
+    const attempt = await this.emailCodeService.getAttempt(params.id);
+    sendPage(response, <CodePage attempt={attempt} isResent={resent === 'true'} />);
   }
 
   @Post('code/:id')

@@ -14,7 +14,9 @@ export class CoversRepository {
    * false when the account is deleted.
    */
   async insert(id: CoverId, writeFile: () => Promise<void>): Promise<boolean> {
-    await this.database.insert(covers).values(id);
+    await this.database.transaction(async (transaction) => {
+      if (await lockUser(transaction, id.userId)) await transaction.insert(covers).values(id);
+    });
     return this.database.transaction(async (transaction) => {
       if (!(await lockUser(transaction, id.userId))) return false;
       await writeFile();

@@ -1,9 +1,17 @@
 import { Catch, HttpStatus } from '@nestjs/common';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
+import { signInRequestSchema } from '../auth/auth.dto.js';
+import { getSignInPath } from '../auth/sign-in-paths.js';
 import type { ApiError } from '../http/api-error.js';
 import { ErrorFilter } from '../http/error.filter.js';
 import { sendPage } from './send-page.js';
-import { ErrorPage } from './views/error-page.js';
+import { SignInErrorPage, WebErrorPage } from './views/error-page.js';
+
+/** Returns null when the sign-in request is itself invalid, as a restart would fail again. */
+function getRestartPath(request: Request, status: HttpStatus): string | null {
+  const { data } = signInRequestSchema.safeParse(request.query);
+  return data && status !== HttpStatus.BAD_REQUEST ? getSignInPath(data) : null;
+}
 
 /** Shows a page where the API would send JSON. */
 @Catch()
@@ -14,7 +22,11 @@ export class PageErrorFilter extends ErrorFilter {
       response.redirect(HttpStatus.SEE_OTHER, '/auth/sign-in');
       return;
     }
-    const isSignIn = response.req.path.startsWith('/auth');
-    sendPage(response.status(status), <ErrorPage status={status} isSignIn={isSignIn} />);
+    const page = response.req.path.startsWith('/auth') ? (
+      <SignInErrorPage status={status} restartPath={getRestartPath(response.req, status)} />
+    ) : (
+      <WebErrorPage status={status} />
+    );
+    sendPage(response.status(status), page);
   }
 }

@@ -1,9 +1,26 @@
-import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, type Column, eq, getTableColumns, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { type User, users } from '../account/account.tables.js';
 import { editions } from '../catalog/catalog.tables.js';
 import { covers } from '../covers/covers.tables.js';
 import type { Transaction } from '../database/database.js';
 import { appliedMutations, collectionItems, type ItemRow, type ItemState } from './sync.tables.js';
+
+/** Sends `values` as one array parameter, where `inArray` builds one parameter for each. */
+function isAnyOf(column: Column, values: string[]): SQL {
+  return sql`${column} = ANY(${sql.param(values)})`;
+}
+
+/** Sends `rows` as one JSON parameter, where `values()` builds one parameter for each field. */
+function buildItemInsert(rows: ItemRow[]): SQL {
+  const columns = Object.entries(getTableColumns(collectionItems));
+  const records = rows.map((row) =>
+    Object.fromEntries(columns.map(([field, { name }]) => [name, row[field as keyof ItemRow]])),
+  );
+  return sql`
+    INSERT INTO collection_items
+    SELECT * FROM json_populate_recordset(NULL::collection_items, ${JSON.stringify(records)})
+  `;
+}
 
 /** One account's rows, in a transaction that holds its lock. Each query is a set of index lookups. */
 export class LockedCollection {
@@ -23,7 +40,7 @@ export class LockedCollection {
       .where(
         and(
           eq(userId, this.user.id),
-          or(inArray(id, ids), and(inArray(editionId, editionIds), isNull(deletedAt))),
+          or(isAnyOf(id, ids), and(isAnyOf(editionId, editionIds), isNull(deletedAt))),
         ),
       );
   }
@@ -33,7 +50,7 @@ export class LockedCollection {
     const rows = await this.transaction
       .select({ mutationId })
       .from(appliedMutations)
-      .where(and(eq(userId, this.user.id), inArray(mutationId, mutationIds)));
+      .where(and(eq(userId, this.user.id), isAnyOf(mutationId, mutationIds)));
     return new Set(rows.map((row) => row.mutationId));
   }
 
@@ -41,7 +58,7 @@ export class LockedCollection {
     const rows = await this.transaction
       .select({ id: editions.id })
       .from(editions)
-      .where(inArray(editions.id, ids));
+      .where(isAnyOf(editions.id, ids));
     return new Set(rows.map((row) => row.id));
   }
 
@@ -50,7 +67,7 @@ export class LockedCollection {
     const rows = await this.transaction
       .select({ key: covers.key })
       .from(covers)
-      .where(and(eq(covers.userId, this.user.id), inArray(covers.key, keys)));
+      .where(and(eq(covers.userId, this.user.id), isAnyOf(covers.key, keys)));
     return new Set(rows.map((row) => row.key));
   }
 
@@ -70,8 +87,8 @@ export class LockedCollection {
 
     await this.transaction
       .delete(collectionItems)
-      .where(and(eq(collectionItems.userId, userId), inArray(collectionItems.id, ids)));
-    await this.transaction.insert(collectionItems).values(rows);
+      .where(and(eq(collectionItems.userId, userId), isAnyOf(collectionItems.id, ids)));
+    await this.transaction.execute(buildItemInsert(rows));
     await this.transaction
       .update(users)
       .set({ syncVersion: syncVersion + rows.length })
@@ -96,6 +113,6 @@ export class LockedCollection {
     await this.transaction
       .update(covers)
       .set({ unreferencedSince: sql`CASE WHEN ${isReferenced} THEN NULL ELSE now() END` })
-      .where(and(eq(covers.userId, this.user.id), inArray(covers.key, keys)));
+      .where(and(eq(covers.userId, this.user.id), isAnyOf(covers.key, keys)));
   }
 }

@@ -8,9 +8,11 @@ import {
 } from '../catalog/catalog.dto.js';
 import { normalizeBarcode } from '../domain/barcode.js';
 import {
+  MAX_INCLUDED_TITLE_COUNT,
   MAX_NOTES_LENGTH,
   MAX_PRICE_CENTS,
   MAX_QUANTITY,
+  MAX_SEASON_NUMBER,
   MAX_TITLE_LENGTH,
   MAX_YEAR,
   MIN_YEAR,
@@ -18,9 +20,6 @@ import {
 import { CONDITIONS, FORMATS, GENRES } from '../domain/vocabulary.js';
 import { errorBodySchema } from '../http/api-error.js';
 import { dateInputSchema, timestampInputSchema } from '../http/field-schemas.js';
-
-const MAX_INCLUDED_TITLE_COUNT = 100;
-const MAX_SEASON_NUMBER = 200;
 
 /** PostgreSQL returns UUIDs in lower case, and the merge compares them as strings. */
 const inputIdSchema = idSchema.toLowerCase();
@@ -56,7 +55,7 @@ const manualEditionSchema = z
       .array(
         z.object({
           titleId: inputIdSchema,
-          seasonNumbers: z.array(z.int().min(0).max(MAX_SEASON_NUMBER)).max(MAX_SEASON_NUMBER),
+          seasonNumbers: z.array(z.int().min(0).max(MAX_SEASON_NUMBER)).max(MAX_SEASON_NUMBER + 1),
         }),
       )
       .max(MAX_INCLUDED_TITLE_COUNT),

@@ -5,15 +5,12 @@ import { Field, Form } from '../../pages/views/form.js';
 import { PanelPage } from '../../pages/views/panel-page.js';
 import type { SignInRequest } from '../auth.dto.js';
 import type { SendCodeError } from '../email-code.service.js';
+import { getSignInPath } from '../sign-in-paths.js';
 
 interface EmailPageProps {
   request: SignInRequest;
   email?: string;
   error?: SendCodeError | 'invalid_email';
-}
-
-export function getSignInPath(request: SignInRequest): string {
-  return `/auth/sign-in?${new URLSearchParams(request)}`;
 }
 
 export function EmailPage({ request, email, error }: EmailPageProps): VNode {

@@ -19,6 +19,7 @@ export const en = {
   code: {
     heading: 'Check your email',
     sentTo: (digitCount: number): string => `We sent a ${digitCount}-digit code to`,
+    resentTo: 'We sent a new code to',
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Send a new code',
@@ -42,19 +43,21 @@ export const en = {
   errors: {
     expired: {
       heading: 'This page has expired',
-      signInAdvice: 'Close this window and start signing in again. Cookies must be allowed.',
-      webAdvice: 'Go back to your collection and try again.',
+      advice: 'Try again. If this keeps happening, allow cookies for this site.',
+    },
+    invalidLink: {
+      heading: 'This link doesn’t work',
+      advice: 'Close this window and start signing in again from the app.',
     },
     notFound: {
       heading: 'Not on your shelf',
-      signInAdvice: 'Close this window and start signing in again.',
-      webAdvice: 'This disc may have been removed, or the address is incomplete.',
+      advice: 'This disc may have been removed, or the address is incomplete.',
     },
     unavailable: {
       heading: 'Back in a moment',
-      signInAdvice: 'We can’t sign you in right now. Try again in a few minutes.',
-      webAdvice: 'We can’t show your collection right now. It is safe: try again in a few minutes.',
+      advice: 'Cinérayon can’t answer right now. Nothing is lost: try again in a few minutes.',
     },
+    restart: 'Start again',
     openCollection: 'Open my collection',
   },
   refusal: {

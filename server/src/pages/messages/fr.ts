@@ -24,6 +24,7 @@ export const fr: typeof en = {
   code: {
     heading: 'Consultez vos e-mails',
     sentTo: (digitCount) => `Nous avons envoyé un code à ${digitCount} chiffres à`,
+    resentTo: 'Nous avons envoyé un nouveau code à',
     label: 'Code de connexion',
     submit: 'Se connecter',
     resend: 'Renvoyer un code',
@@ -47,21 +48,22 @@ export const fr: typeof en = {
   errors: {
     expired: {
       heading: 'Cette page a expiré',
-      signInAdvice:
-        'Fermez cette fenêtre et recommencez la connexion. Les cookies doivent être autorisés.',
-      webAdvice: 'Revenez à votre collection et réessayez.',
+      advice: 'Réessayez. Si cela se reproduit, autorisez les cookies pour ce site.',
+    },
+    invalidLink: {
+      heading: 'Ce lien ne fonctionne pas',
+      advice: 'Fermez cette fenêtre et recommencez la connexion depuis l’application.',
     },
     notFound: {
       heading: 'Introuvable sur votre étagère',
-      signInAdvice: 'Fermez cette fenêtre et recommencez la connexion.',
-      webAdvice: 'Ce disque a peut-être été supprimé, ou l’adresse est incomplète.',
+      advice: 'Ce disque a peut-être été supprimé, ou l’adresse est incomplète.',
     },
     unavailable: {
       heading: 'De retour dans un instant',
-      signInAdvice: 'La connexion est impossible pour le moment. Réessayez dans quelques minutes.',
-      webAdvice:
-        'Votre collection ne peut pas s’afficher pour le moment. Rien n’est perdu\u00a0: réessayez dans quelques minutes.',
+      advice:
+        'Cinérayon ne répond pas pour le moment. Rien n’est perdu\u00a0: réessayez dans quelques minutes.',
     },
+    restart: 'Recommencer',
     openCollection: 'Ouvrir ma collection',
   },
   refusal: {

@@ -4,6 +4,7 @@ import { usePage } from '../../pages/page-context.js';
 import type { ListingQuery } from '../web.dto.js';
 import type { Listing, OwnedItem } from '../web.service.js';
 import { Cover, FormatBadge } from './cover.js';
+import { formatTitle } from './format-title.js';
 import { FindForm, Pagination, Toolbar } from './listing-controls.js';
 import { getItemPath } from './paths.js';
 import { WebPage } from './web-page.js';
@@ -14,7 +15,7 @@ function Tile({ item, query }: { item: OwnedItem; query: ListingQuery }): VNode 
   return (
     <li>
       <a class="tile" href={getItemPath(item, query)}>
-        <span class="tile-title">{title}</span>
+        <span class="tile-title">{formatTitle(title)}</span>
         <span class="caption">{[year, `×${item.quantity}`].filter(Boolean).join(' · ')}</span>
         <Cover item={item} width={360}>
           <FormatBadge format={format} />

@@ -5,6 +5,7 @@ import type { Format } from '../../domain/vocabulary.js';
 import type { ImageWidth } from '../../images/images.dto.js';
 import { usePage } from '../../pages/page-context.js';
 import type { OwnedItem } from '../web.service.js';
+import { formatTitle } from './format-title.js';
 import { getCoverPath } from './paths.js';
 
 const HUE_STEP = 30;
@@ -27,7 +28,7 @@ export function Cover({ item, width, children }: CoverProps): VNode {
     <div class={`cover ${getHueClass(item.edition.title)}`}>
       <div class="cover-fallback" aria-hidden="true">
         <Disc3 strokeWidth={0.9} />
-        <span data-title={item.edition.title} />
+        <span data-title={formatTitle(item.edition.title)} />
       </div>
       {path && <img src={path} alt="" loading="lazy" />}
       {children}

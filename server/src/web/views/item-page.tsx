@@ -5,6 +5,7 @@ import { usePage } from '../../pages/page-context.js';
 import type { ListingQuery } from '../web.dto.js';
 import type { OwnedItem } from '../web.service.js';
 import { Cover, FormatBadge, getHueClass } from './cover.js';
+import { formatTitle } from './format-title.js';
 import { getCoverPath, getListingPath } from './paths.js';
 import { WebPage } from './web-page.js';
 
@@ -72,7 +73,7 @@ function ItemHeading({ item }: { item: OwnedItem }): VNode {
   const { title, year, includedFormats } = item.edition;
   return (
     <div class="item-heading">
-      <h1>{title}</h1>
+      <h1>{formatTitle(title)}</h1>
       <p class="item-tags">
         {includedFormats.map((format) => (
           <FormatBadge key={format} format={format} />
