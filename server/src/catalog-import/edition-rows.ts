@@ -101,12 +101,13 @@ export function parseEditionRow(row: RowReader<EditionColumn>, identity: string)
     seasonNumbers = findEditionNameSeasons(editionName, baseName);
   }
   const namesSeasons = isSeries || /int[ée]grale/i.test(caseName) || mediaType !== 'tv';
+  const sourceId = row.readOptional('source_id', parseName) || null;
   const tmdbId = row.readOptional('tmdb_id', parseTmdbId);
   return {
     line: row.line,
     identity,
-    source_id: row.readOptional('source_id', parseName) || null,
-    ean: row.readOptional('ean', parseBarcode),
+    source_id: sourceId,
+    ean: sourceId ? row.readOptional('ean', parseBarcode) : identity,
     reference: JSON.stringify({ names: [name], mediaType, tmdbId, year }),
     tmdb_id: tmdbId,
     stated_media_type: mediaType,

@@ -50,7 +50,7 @@ async function stageRows(context: ImportContext<EditionColumn>): Promise<string[
   });
   await createStagingTable(context.client, STAGED_EDITIONS);
   await copyRows(context.client, STAGED_EDITIONS, rows);
-  await context.client.query('ANALYZE staged_editions');
+  await context.client.query('ANALYZE staged_editions (identity, reference, tmdb_id)');
   return [...incompleteIdentities];
 }
 
@@ -78,27 +78,33 @@ async function assignIds(client: pg.ClientBase): Promise<void> {
       staged.source_id, staged.ean, staged.title, staged.edition_name,
       staged.included_formats[1] AS format, staged.included_formats, staged.publisher,
       staged.region, staged.release_date, staged.cover_url, staged.year, staged.genres,
-      coalesce(title_links.media_type, staged.media_type) AS media_type
+      coalesce(title_links.media_type, staged.media_type) AS media_type,
+      is_merged, title_id, staged.season_numbers
     FROM (
-      SELECT * FROM merged_editions
+      SELECT *, true AS is_merged FROM merged_editions
       UNION ALL
-      SELECT * FROM staged_editions single
+      SELECT *, false FROM staged_editions single
       WHERE NOT EXISTS (SELECT FROM merged_editions WHERE identity = single.identity)
     ) staged
     LEFT JOIN title_links USING (reference)
     LEFT JOIN editions stored ON identity = coalesce('#' || stored.source_id, stored.ean);
-    ANALYZE file_editions;
+    ANALYZE file_editions (id, is_new, is_merged, identity);
 
     CREATE TEMPORARY TABLE file_links ON COMMIT DROP AS
-    SELECT id AS edition_id, is_new, title_id,
-      row_number() OVER (PARTITION BY id ORDER BY min(line))::integer - 1 AS position,
-      array_remove(array_agg(DISTINCT season_number), NULL) AS season_numbers
-    FROM staged_editions
+    SELECT id AS edition_id, is_new, title_id, 0 AS position,
+      CASE WHEN media_type = 'tv' THEN season_numbers ELSE '{}' END AS season_numbers
+    FROM file_editions WHERE NOT is_merged AND title_id IS NOT NULL
+    UNION ALL
+    SELECT id, is_new, link.title_id,
+      row_number() OVER (PARTITION BY id ORDER BY min(line))::integer - 1,
+      array_remove(array_agg(DISTINCT season_number), NULL)
+    FROM staged_editions staged
     JOIN file_editions USING (identity)
-    JOIN title_links USING (reference)
-    LEFT JOIN unnest(season_numbers) season_number ON title_links.media_type = 'tv'
-    GROUP BY id, is_new, title_id;
-    ANALYZE file_links`);
+    JOIN title_links link USING (reference)
+    LEFT JOIN unnest(staged.season_numbers) season_number ON link.media_type = 'tv'
+    WHERE is_merged
+    GROUP BY id, is_new, link.title_id;
+    ANALYZE file_links (edition_id, is_new, title_id)`);
 }
 
 /** Brings the links of the stored editions in line with the file, and adds to `updated_ids`. */

@@ -1,8 +1,7 @@
 import { type Command, Option } from 'commander';
-import { parseConfig } from '../config/config.js';
 import { createFileSource } from '../csv/csv-reader.js';
 import { DATE_ORDERS, type DateOrder } from '../csv/parse-date.js';
-import { createDatabase } from '../database/database.js';
+import { withDatabase } from '../database/with-database.js';
 import { editionsJob } from './import-editions.js';
 import {
   type ImportJob,
@@ -46,14 +45,11 @@ function registerJob<Column extends string>(
     .option('--dry-run', 'print the report and change nothing')
     .action(async (path: string, { dryRun, dateOrder }: CommandOptions) => {
       const source = await createFileSource(path);
-      const pool = createDatabase(parseConfig(process.env).DATABASE_URL).$client;
-      try {
+      await withDatabase(async ({ $client: pool }) => {
         const options = { isDryRun: dryRun === true, dateOrder, listener: consoleListener };
         console.log(formatSummary(subject, await runImportJob(pool, job, source, options)));
         if (dryRun) console.log('dry run: nothing was changed');
-      } finally {
-        await pool.end();
-      }
+      });
     });
 }
 

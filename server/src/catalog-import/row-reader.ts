@@ -1,7 +1,7 @@
 import { CellError } from '../csv/csv-errors.js';
 import type { CsvHeader } from '../csv/csv-header.js';
 import { getCell } from '../csv/csv-reader.js';
-import { type DateOrder, detectDateOrder, parseDate } from '../csv/parse-date.js';
+import { type DateOrder, detectDateOrder, isAmbiguousDate, parseDate } from '../csv/parse-date.js';
 
 /** Reads the dates of one file: day first, unless `order` says otherwise. */
 export class DateReader {
@@ -14,13 +14,8 @@ export class DateReader {
     if (this.order) return parseDate(text, this.order);
     const provenOrder = detectDateOrder(text);
     if (provenOrder) this.provenOrders.add(provenOrder);
-    try {
-      return parseDate(text, provenOrder && 'day_first');
-    } catch (error) {
-      if (!(error instanceof CellError && error.code === 'ambiguous_date')) throw error;
-      this.hasAssumedOrder = true;
-      return parseDate(text, 'day_first');
-    }
+    this.hasAssumedOrder ||= isAmbiguousDate(text);
+    return parseDate(text, 'day_first');
   };
 
   /** Throws if dates were read day first from a file that has only proved month first. */

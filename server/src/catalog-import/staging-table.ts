@@ -23,6 +23,7 @@ function formatCopyValue(value: CopyValue): string {
   if (value === null) return '\\N';
   if (typeof value === 'number') return String(value);
   const text = typeof value === 'string' ? value : `{${JSON.stringify(value).slice(1, -1)}}`;
+  if (!/[\\\t\n\r]/.test(text)) return text;
   return text.replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character] ?? character);
 }
 

@@ -29,9 +29,10 @@ function findMonthNumber(prefix: string): number {
 function formatDate(writtenYear: number, month: number, day: number): string | null {
   let year = writtenYear;
   if (year < 100) year += year < CENTURY_PIVOT_YEAR ? 2000 : 1900;
-  const date = new Date(Date.UTC(year, month - 1, day));
-  const exists = date.getUTCMonth() === month - 1 && year >= MIN_YEAR && year <= MAX_YEAR;
-  return exists ? date.toISOString().slice(0, 10) : null;
+  const isInRange = year >= MIN_YEAR && year <= MAX_YEAR && month >= 1 && month <= MONTH_COUNT;
+  const exists = isInRange && day >= 1 && Date.UTC(year, month - 1, day) < Date.UTC(year, month);
+  if (!exists) return null;
+  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
 function readDate(text: string, order: DateOrder): string | null {
@@ -55,20 +56,28 @@ function readDate(text: string, order: DateOrder): string | null {
 
 /** Returns the order that `text` proves, as `31/01/2024` does, else null. */
 export function detectDateOrder(text: string): DateOrder | null {
-  if (!YEAR_LAST_DATE.test(text)) return null;
-  const [order = null, otherOrder] = DATE_ORDERS.filter((each) => readDate(text, each) !== null);
-  return otherOrder ? null : order;
+  const [, first, second] = YEAR_LAST_DATE.exec(text) ?? [];
+  const isDayFirst = Number(first) > MONTH_COUNT;
+  const isMonthFirst = Number(second) > MONTH_COUNT;
+  if (isDayFirst === isMonthFirst) return null;
+  return isDayFirst ? 'day_first' : 'month_first';
 }
 
-/** Returns `YYYY-MM-DD`. With a null `order`, a date that reads both ways is refused. */
+/** Returns true for `01/02/2024`, which is another date in each order. */
+export function isAmbiguousDate(text: string): boolean {
+  const [, first, second] = YEAR_LAST_DATE.exec(text) ?? [];
+  return Math.max(Number(first), Number(second)) <= MONTH_COUNT && Number(first) !== Number(second);
+}
+
+/** Returns `YYYY-MM-DD`. With a null `order`, an ambiguous date is refused. */
 export function parseDate(text: string, order: DateOrder | null): string {
-  const dates = (order ? [order] : DATE_ORDERS).flatMap((each) => readDate(text, each) ?? []);
-  const [date, otherDate = date] = dates;
-  if (date === undefined) {
+  const date = readDate(text, order ?? detectDateOrder(text) ?? 'day_first');
+  if (date === null) {
     const example = order === 'month_first' ? '01/31/2024' : '31/01/2024';
     throw createInvalidValueError(`a date such as 2024-01-31 or ${example}`, text);
   }
-  if (otherDate !== date) {
+  if (order === null && isAmbiguousDate(text)) {
+    const otherDate = readDate(text, 'month_first');
     throw new CellError('ambiguous_date', `can be ${date} or ${otherDate}, received "${text}"`);
   }
   return date;

@@ -1,7 +1,7 @@
 import { type Command, InvalidArgumentError } from 'commander';
 import type pg from 'pg';
 import { type Config, parseConfig } from '../config/config.js';
-import { createDatabase } from '../database/database.js';
+import { withDatabase } from '../database/with-database.js';
 import { expireTmdbValues, refreshTitles } from './refresh-titles.js';
 import { TmdbClient } from './tmdb-client.js';
 
@@ -30,15 +30,14 @@ export function registerRefreshTitlesCommand(program: Command): void {
     .command('refresh-titles')
     .description('fill and refresh titles from TMDB, and erase TMDB values past its cache limit')
     .option('--limit <count>', 'fetch at most this many titles', parseLimit)
-    .action(async ({ limit }: { limit?: number }) => {
-      const config = parseConfig(process.env);
-      const pool = createDatabase(config.DATABASE_URL).$client;
-      try {
-        await fetchDueTitles(pool, config, limit ?? null);
-      } finally {
-        // The cache limit holds even when TMDB cannot be read.
-        console.log(`expired: ${await expireTmdbValues(pool)} titles`);
-        await pool.end();
-      }
-    });
+    .action(({ limit }: { limit?: number }) =>
+      withDatabase(async ({ $client: pool }) => {
+        try {
+          await fetchDueTitles(pool, parseConfig(process.env), limit ?? null);
+        } finally {
+          // The cache limit holds even when TMDB cannot be read.
+          console.log(`expired: ${await expireTmdbValues(pool)} titles`);
+        }
+      }),
+    );
 }
