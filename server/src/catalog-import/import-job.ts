@@ -51,6 +51,9 @@ export async function runImportJob<Column extends string>(
   { isDryRun, dateOrder, listener }: ImportOptions,
 ): Promise<ImportSummary> {
   const { header, records } = openCsv(source, job.layout);
+  const readIndexes = new Set(header.columnIndexes.values());
+  const ignoredNames = header.names.filter((name, index) => name !== '' && !readIndexes.has(index));
+  if (ignoredNames.length > 0) listener.onProgress(`ignoring columns: ${ignoredNames.join(', ')}`);
   const totals = { rowCount: 0, rejectedRowCount: 0, warningCount: 0 };
 
   function onRejectedRow(line: number, cause: string): void {

@@ -1,4 +1,6 @@
 import type pg from 'pg';
+import { CellError } from '../csv/csv-errors.js';
+import { isFooterLabel } from '../csv/parse-case-title.js';
 import { parseGenres, parseMediaType } from '../csv/parse-labels.js';
 import {
   parseDecimal,
@@ -92,15 +94,23 @@ function parseTitleRow(row: RowReader<Column>): StagedTitle {
   const runtime = row.readOptional('runtime', (text) =>
     parseInteger(text.replace(/\s*(mn|min|minutes)$/i, ''), 0, MAX_RUNTIME_MINUTES),
   );
+  const tmdbId = row.readOptional('tmdb_id', parseTmdbId);
+  const year = row.readOptional('year', parseYear);
+  if (tmdbId === null && year === null && isFooterLabel(title)) {
+    throw new CellError(
+      'invalid_value',
+      `title "${title}" looks like a footer: add year or tmdb_id`,
+    );
+  }
   return {
     line: row.line,
     media_type: row.readOptional('media_type', parseMediaType) ?? (seasons ? 'tv' : 'movie'),
-    tmdb_id: row.readOptional('tmdb_id', parseTmdbId),
+    tmdb_id: tmdbId,
     title,
     normalized_title: normalizeText(title),
     original_title: originalTitle,
     normalized_original_title: originalTitle && normalizeText(originalTitle),
-    year: row.readOptional('year', parseYear),
+    year,
     genres: row.readOptional('genres', parseGenres),
     // Feeds write 0 for unknown.
     runtime: runtime || null,

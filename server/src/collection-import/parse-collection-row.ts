@@ -53,13 +53,7 @@ export interface ParsedRow {
   reasons: ImportReason[];
 }
 
-// These patterns apply to normalized text.
-const NON_VIDEO_TYPE = /^((e ?)?book|livre|(video ?|board ?)?game|jeux?|music|musique|cd|vinyle?)s?\b/;
-const OWNED_STATUS = /^((in |my )?collection|for sale|owned|a vendre)$/;
-const NOT_OWNED_STATUS = /\b(wish ?list|souhaits?|envies?|a acheter|vendu|sold|on order)\b/;
 const WATCHED_STATUS = /^(completed|watched|vu)$/;
-const OTHER_FORMAT = /\b(vhs|laser ?disc|hd ?dvd|digital|numerique|s?vcd|umd|cd|vod|betamax)\b/;
-
 const TRAILING_ARTICLE = /^(.+?)(?:, | \()(the|an?|les?|la|l['’]|une?)\)?$/i;
 const TRAILING_YEAR = /^(.+?) ?\(((?:18|19|20)\d\d)\)$/;
 const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
@@ -120,25 +114,6 @@ function readItem(cells: CellReader, dateOrder: DateOrder | null): ImportedItem 
     watched: cells.read('watched', parseBoolean) ?? hasWatchedStatus,
     addedAt: cells.read('addedAt', (text) => parseTimestamp(text, dateOrder)),
   };
-}
-
-/** Returns why the row is not a disc that the collector owns, or null if it is one. */
-export function findSkipReason(cells: CellReader): ImportReason | null {
-  const getWords = (column: CollectionColumn): string => normalizeText(cells.getText(column));
-  for (const column of ['itemType', 'mediaType', 'format'] as const) {
-    const isNonVideo = NON_VIDEO_TYPE.test(getWords(column));
-    if (isNonVideo && findFormats(cells.getText(column)).length === 0) {
-      return cells.createReason('not_a_video', column);
-    }
-  }
-  if (getWords('collectionStatus') !== '' && !OWNED_STATUS.test(getWords('collectionStatus'))) {
-    return cells.createReason('not_owned', 'collectionStatus');
-  }
-  if (NOT_OWNED_STATUS.test(getWords('status'))) return cells.createReason('not_owned', 'status');
-  if (OTHER_FORMAT.test(getWords('format')) && findFormats(cells.getText('format')).length === 0) {
-    return cells.createReason('unsupported_format', 'format');
-  }
-  return null;
 }
 
 export function parseCollectionRow(

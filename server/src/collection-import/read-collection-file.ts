@@ -13,8 +13,9 @@ import { MAX_TITLE_LENGTH } from '../domain/limits.js';
 import { CellReader, truncateText } from './cell-reader.js';
 import type { ImportRow } from './collection-import.dto.js';
 import { COLLECTION_LAYOUT, type CollectionColumn } from './collection-layout.js';
+import { findSkipReason } from './find-skip-reason.js';
 import { createImportRow, createRowReason } from './import-row.js';
-import { findSkipReason, parseCollectionRow, type ParsedRow } from './parse-collection-row.js';
+import { parseCollectionRow, type ParsedRow } from './parse-collection-row.js';
 
 export interface CollectionFile {
   hasBarcodeColumn: boolean;

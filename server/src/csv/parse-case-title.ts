@@ -91,6 +91,11 @@ export function findEditionNameSeasons(editionName: string, seriesName: string):
   return normalizeText(seriesName).startsWith(normalizeText(baseName)) ? seasonNumbers : [];
 }
 
+/** Returns true for what spreadsheets have below their data: "Total", or a rule such as "---". */
+export function isFooterLabel(text: string): boolean {
+  return text !== '' && /^((sous )?(total|totaux)( general)?)?$/.test(normalizeText(text));
+}
+
 /** Returns "Breaking Bad : Saison 2", "… : Saisons 1 à 3" or "… : Saisons 1, 3". */
 export function formatSeasonTitle(seriesName: string, seasonNumbers: number[]): string {
   const [first] = seasonNumbers;

@@ -9,6 +9,8 @@ const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?:[T ]\d{1,2}:\d\d
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)(?:,? \d{1,2}:\d\d.*)?$/;
 const DAY_THEN_MONTH_NAME = /^(?<day>\d{1,2})(?:er)? (?<month>[a-z]{3,}) (?<year>\d{4}|\d\d)\b/;
 const MONTH_NAME_THEN_DAY = /^(?<month>[a-z]{3,}) (?<day>\d{1,2}) (?<year>\d{4})\b/;
+/** A date cell that lost its format shows its day count: these are the years 1982 to 2064. */
+const SERIAL_DATE = /^[3-5]\d{4}$/;
 const MONTH_COUNT = 12;
 /** Two-digit years from this one on are in the 1900s. */
 const CENTURY_PIVOT_YEAR = 70;
@@ -46,6 +48,10 @@ function readDate(text: string, order: DateOrder): string | null {
     return order === 'day_first'
       ? formatDate(year, second, first)
       : formatDate(year, first, second);
+  }
+
+  if (SERIAL_DATE.test(text)) {
+    return new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString().slice(0, 10);
   }
 
   const words = normalizeText(text);

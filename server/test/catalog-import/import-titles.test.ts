@@ -114,6 +114,18 @@ test('loads the good rows and gives the line and cause of the others', async () 
   ]);
 });
 
+test('rejects a totals row', async () => {
+  const catalog = await createImportDatabase();
+
+  const summary = await catalog.runJob(titlesJob, [
+    'title,runtime',
+    'Total Recall,113',
+    'Total,113',
+  ]);
+
+  expect(summary.rejections).toEqual([expect.stringMatching(/^3: .*footer/)]);
+});
+
 test('makes the titles searchable', async () => {
   const catalog = await createImportDatabase();
 

@@ -177,6 +177,12 @@ describe('bad cells', () => {
     ]);
   });
 
+  test('skips a totals row', async () => {
+    const { rows } = await previewImport(['Titre;Prix', 'Total;120'], { fallbackFormat: 'dvd' });
+
+    expect(rows).toMatchObject([{ outcome: 'skipped', reasons: [{ value: 'Total' }] }]);
+  });
+
   test('rejects a row that an unquoted separator has shifted', async () => {
     const { rows } = await previewImport(['Title,Format', 'Un, dos,DVD']);
 
