@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
 import { Text } from './Text';
@@ -14,24 +14,34 @@ interface FigureCardProps {
 /** One figure under its caption. Cards in a row share its width equally. */
 export function FigureCard({ label, value, note }: FigureCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text
-        aria-hidden={value === null}
-        variant="title"
-        color={value === null ? 'textSecondary' : 'text'}
-      >
-        {value ?? '–'}
-      </Text>
-      {note !== undefined && (
-        <Text variant="small" color="textSecondary">
-          {note}
+    <View style={styles.column}>
+      <Card style={styles.card}>
+        <Text variant="caption" color="textSecondary">
+          {label}
         </Text>
-      )}
-    </Card>
+        <Text
+          aria-hidden={value === null}
+          variant="title"
+          color={value === null ? 'textSecondary' : 'text'}
+        >
+          {value ?? '–'}
+        </Text>
+        {note !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {note}
+          </Text>
+        )}
+      </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, gap: 2 } });
+export function FigureRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 10 },
+  column: { flex: 1 },
+  card: { flexGrow: 1, gap: 2 },
+});

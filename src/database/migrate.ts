@@ -1,9 +1,10 @@
 import type { SqlDatabase } from '../services/storage';
 import { collectionSchema } from './migrations/001-collection';
 import { syncSchema } from './migrations/002-sync';
+import { pricesSchema } from './migrations/003-prices';
 
 /** The schema version is the number of migrations applied. A released migration never changes. */
-export const MIGRATIONS: string[][] = [collectionSchema, syncSchema];
+export const MIGRATIONS: string[][] = [collectionSchema, syncSchema, pricesSchema];
 
 /** Each migration commits with its version number, so an interrupted one runs again in full. */
 export async function migrateDatabase(

@@ -88,3 +88,9 @@ export function getTitleGradient(title: string): string {
 }
 
 export const BRAND_GRADIENT = 'linear-gradient(135deg, #7450f0, #3d8bfd)';
+
+/** The slices of a chart, from the largest. Neighbours differ in lightness as well as in hue. */
+export const chartColors: Record<ColorScheme, string[]> = {
+  dark: ['#8f74ff', '#d9d0ff', '#e06ad0', '#42c6bb', '#f2b544'],
+  light: ['#6540e6', '#b3a0ff', '#b8359f', '#13918a', '#e0a02a'],
+};

@@ -85,3 +85,33 @@ test('the Paywall has no accessibility violation', async ({ openApp }) => {
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
+
+test('a fresh install shows the empty Collection and the empty Stats', async ({ openApp }) => {
+  const { page } = await openApp();
+
+  await expect(page.getByText('Your shelf is empty')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Scan', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Search', exact: true })).toBeVisible();
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await expect(page.getByText('Add titles to see stats')).toBeVisible();
+});
+
+test('samples of €10, €12 and €20 give a recommended price of €12.00', async ({ openApp }) => {
+  const { page } = await openApp({ hasSampleCollection: true, entitlement: 'active' });
+
+  await page.getByRole('button', { name: /^Le Grand Bleu/ }).click();
+
+  await expect(page.getByText('€12.00')).toBeVisible();
+  await expect(page.getByText('Median of 3 prices')).toBeVisible();
+});
+
+for (const entitlement of ['free', 'active']) {
+  test(`Stats has no accessibility violation (${entitlement})`, async ({ openApp }) => {
+    const { page } = await openApp({ hasSampleCollection: true, entitlement });
+
+    await page.getByRole('tab', { name: 'Stats' }).click();
+    await page.getByText('Added by month').waitFor();
+
+    expect(await findAccessibilityViolations(page)).toEqual([]);
+  });
+}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Cover } from '../../components/Cover';
 import { DetailPage } from '../../components/DetailPage';
-import { FigureCard } from '../../components/FigureCard';
+import { FigureCard, FigureRow } from '../../components/FigureCard';
 import { FormatBadge } from '../../components/FormatBadge';
 import { Text } from '../../components/Text';
 import type { OwnedItem } from '../../database/collectionItem';
@@ -14,6 +14,7 @@ import { useLayout } from '../../responsive/layout';
 import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/metrics';
 import { useCoverUri } from '../covers/useCoverUri';
+import { RecommendedPriceCard } from '../prices/RecommendedPriceCard';
 import { ItemSyncStatus } from '../sync/ItemSyncStatus';
 import { IncludedTitles } from './IncludedTitles';
 import { ItemActions } from './ItemActions';
@@ -73,13 +74,14 @@ export function EditionDetail({ item, onBack }: EditionDetailProps): ReactElemen
         </View>
       </View>
       <ItemSyncStatus item={item} />
-      <View style={styles.prices}>
+      <FigureRow>
         <FigureCard
           label={t('editionDetail.paid')}
           value={purchasePriceCents === null ? null : formatPrice(purchasePriceCents)}
           note={purchaseDate === null ? missingPriceNote : formatDate(purchaseDate)}
         />
-      </View>
+        <RecommendedPriceCard edition={edition} />
+      </FigureRow>
       <ItemFacts item={item} />
       {edition.includedTitles.length > 0 && (
         <View style={styles.section}>
@@ -101,6 +103,5 @@ const useStyles = createStyles((colors) => ({
     gap: 8,
     marginTop: 4,
   },
-  prices: { flexDirection: 'row', gap: 10 },
   section: { marginTop: 8 },
 }));

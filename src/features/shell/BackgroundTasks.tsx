@@ -6,6 +6,7 @@ import { useEntitlementRefresh } from '../billing/useEntitlementRefresh';
 import { useCoverCleanup } from '../item-form/personalCovers';
 import { useOfflineCoverUpdates } from '../offline/useOfflineCoverUpdates';
 import { useTitleCacheUpdates } from '../ownership/useTitleCache';
+import { usePriceCacheUpdates } from '../prices/usePriceCacheUpdates';
 
 /** Runs the work that belongs to no screen. Each task is a hook in its own feature. */
 export function BackgroundTasks(): null {
@@ -16,5 +17,6 @@ export function BackgroundTasks(): null {
   useEntitlementRefresh();
   useOfflineCoverUpdates();
   useSessionEndNotice();
+  usePriceCacheUpdates();
   return null;
 }

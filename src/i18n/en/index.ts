@@ -12,3 +12,5 @@ export { itemForm } from './itemForm';
 export { manualEntry } from './manualEntry';
 export { ownership } from './ownership';
 export { scan } from './scan';
+export { prices } from './prices';
+export { stats } from './stats';

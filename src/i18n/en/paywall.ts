@@ -11,6 +11,7 @@ export const paywall = {
     favorites: { name: 'Favorites', headline: 'Keep your favorites at hand' },
     web: { name: 'Web access', headline: 'Open your shelf in any browser' },
   },
+  unlock: 'With Premium',
   choosePlan: 'Plan',
   plans: {
     monthly: {

@@ -14,6 +14,7 @@ export const paywall: Translation<typeof english> = {
     favorites: { name: 'Favoris', headline: 'Gardez vos favoris sous la main' },
     web: { name: 'Accès web', headline: 'Votre étagère dans un navigateur' },
   },
+  unlock: 'Avec Premium',
   choosePlan: 'Formule',
   plans: {
     monthly: {

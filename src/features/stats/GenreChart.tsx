@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { VictoryPie } from 'victory-native/lib/components/victory-pie';
+
+import { Text } from '../../components/Text';
+import { chartColors } from '../../theme/colors';
+import { radii } from '../../theme/metrics';
+import { useColors, useScheme } from '../../theme/ThemeProvider';
+import type { GenreShare } from './statsRules';
+
+const PIE_SIZE = 132;
+const PIE_THICKNESS = 23;
+
+/** The legend is the pie's text equivalent. */
+export function GenreChart({ shares }: { shares: GenreShare[] }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const seriesColors = chartColors[useScheme()];
+  if (shares.length === 0) return <Text color="textSecondary">{t('stats.noGenres')}</Text>;
+
+  const sliceColors = shares.map((_share, index) => seriesColors[index] ?? colors.switchTrack);
+  return (
+    <View style={styles.chart}>
+      <View aria-hidden>
+        {/* Victory's own container would capture the touches that scroll the page. */}
+        <Svg width={PIE_SIZE} height={PIE_SIZE} pointerEvents="none">
+          <VictoryPie
+            standalone={false}
+            width={PIE_SIZE}
+            height={PIE_SIZE}
+            padding={0}
+            innerRadius={PIE_SIZE / 2 - PIE_THICKNESS}
+            padAngle={shares.length > 1 ? 2 : 0}
+            data={shares}
+            x="genre"
+            y="share"
+            colorScale={sliceColors}
+            labels={() => null}
+            style={{ data: { strokeWidth: 0 } }}
+          />
+        </Svg>
+      </View>
+      <View role="list" style={styles.legend}>
+        {shares.map(({ genre, share }, index) => (
+          <View key={genre} accessible role="listitem" style={styles.entry}>
+            <View style={[styles.swatch, { backgroundColor: sliceColors[index] }]} />
+            <Text variant="small" style={styles.name}>
+              {genre === 'other' ? t('stats.otherGenres') : t(`common.genres.${genre}`)}
+            </Text>
+            <Text variant="mono" color="textSecondary">
+              {t('stats.percent', { percent: Math.round(share * 100) })}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', alignItems: 'center', gap: 22, paddingVertical: 4 },
+  legend: { flex: 1, gap: 6 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  swatch: { width: 10, height: 10, borderRadius: radii.pill },
+  name: { flex: 1 },
+});

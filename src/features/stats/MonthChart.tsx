@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useMeasuredSize } from '../../responsive/useMeasuredSize';
+import { useColors } from '../../theme/ThemeProvider';
+import { fonts } from '../../theme/typography';
+import type { MonthCount } from './loadStats';
+
+const BAR_CHART_HEIGHT = 120;
+
+const COUNT_LABEL_HEIGHT = 18;
+const BAR_GAP = 8;
+/** A month with no item keeps a stub of this share of the tallest bar. */
+const MIN_BAR_RATIO = 0.035;
+
+export function MonthChart({ months }: { months: MonthCount[] }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { locale } = useFormatters();
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const monthNames = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric' });
+  const maxCount = Math.max(1, ...months.map((month) => month.itemCount));
+  const bars = months.map(({ itemCount }, index) => ({
+    x: index + 0.5,
+    y: Math.max(itemCount / maxCount, MIN_BAR_RATIO),
+    label: itemCount > 0 ? String(itemCount) : '',
+    color:
+      itemCount === 0
+        ? colors.border
+        : colors[index === months.length - 1 ? 'accent' : 'accentFill'],
+  }));
+  const description = months
+    .map(({ start, itemCount }) =>
+      t('stats.monthCount', { month: monthNames.format(start), count: itemCount }),
+    )
+    .join(', ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={handleLayout}
+      style={styles.chart}
+    >
+      <View style={styles.plot}>
+        <Svg width={width} height={BAR_CHART_HEIGHT} pointerEvents="none" style={styles.svg}>
+          <VictoryBar
+            standalone={false}
+            width={width}
+            height={BAR_CHART_HEIGHT}
+            padding={{ top: COUNT_LABEL_HEIGHT }}
+            domain={{ x: [0, months.length], y: [0, 1] }}
+            barWidth={width / months.length - BAR_GAP}
+            cornerRadius={{ top: 3 }}
+            data={bars}
+            style={{
+              data: { fill: ({ datum }) => datum.color },
+              labels: {
+                fill: colors.textSecondary,
+                fontFamily: fonts.mono,
+                fontSize: 10,
+                padding: 4,
+              },
+            }}
+          />
+        </Svg>
+      </View>
+      <View style={styles.axis}>
+        {months.map(({ start }) => (
+          <Text
+            key={start.getMonth()}
+            variant="mono"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.initial}
+          >
+            {monthNames.format(start).charAt(0).toUpperCase()}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 4 },
+  // The drawing is out of the flow, so that its measured width never holds the card open.
+  plot: { height: BAR_CHART_HEIGHT, overflow: 'hidden' },
+  svg: { position: 'absolute' },
+  axis: { flexDirection: 'row' },
+  initial: { flex: 1 },
+});

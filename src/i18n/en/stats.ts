@@ -1,0 +1,27 @@
+export const stats = {
+  empty: {
+    title: 'Add titles to see stats',
+    message: 'Your formats, genres and totals appear here as your shelf grows.',
+  },
+  itemsOnShelf_one: 'item on your shelf',
+  itemsOnShelf_other: 'items on your shelf',
+  copies: '{{total}} copies',
+  totalSpent: 'Total spent',
+  shelfValue: 'Shelf value',
+  coverage_one: 'For {{covered}} of {{total}} item',
+  coverage_other: 'For {{covered}} of {{total}} items',
+  noPurchasePrice: 'No price entered',
+  pricesPending: 'Prices not loaded yet',
+  genres: 'Genres',
+  otherGenres: 'Other',
+  percent: '{{percent}}%',
+  noGenres: 'Genres appear for discs that are linked to a catalog title.',
+  addedByMonth: 'Added by month',
+  monthCount_one: '{{month}}: {{count}} item',
+  monthCount_other: '{{month}}: {{count}} items',
+  locked: {
+    genres: 'Which genres fill your shelf',
+    months: 'How it grew over the last 12 months',
+    action: 'Unlock all stats',
+  },
+};

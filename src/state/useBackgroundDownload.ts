@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { ApiError, NetworkError } from '../api/errors';
+import { useIsOnline } from './hooks';
+import type { Runtime } from './runtime';
+import { useRuntime } from './RuntimeProvider';
+
+const RETRY_DELAY_MS = 60_000;
+
+export type CreateDownload = (context: Runtime & { signal: AbortSignal }) => () => Promise<void>;
+
+/**
+ * Keeps a cache up to date while the device is online. The download runs on launch, on reconnect,
+ * on return to the app, after every database write and a minute after a failure, never twice at
+ * once. It must write nothing when the cache is complete, or its own write would start it again.
+ */
+export function useBackgroundDownload(
+  operation: string,
+  createDownload: CreateDownload,
+  isEnabled = true,
+): void {
+  const runtime = useRuntime();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isOnline || !isEnabled) return undefined;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const runDownload = createDownload({ ...runtime, signal });
+    let isRunning = false;
+    let isRequested = false;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    async function requestDownload(): Promise<void> {
+      isRequested = true;
+      if (isRunning) return;
+      isRunning = true;
+      clearTimeout(retryTimer);
+      try {
+        while (isRequested && !signal.aborted) {
+          isRequested = false;
+          await runDownload();
+        }
+      } catch (error) {
+        if (signal.aborted) return;
+        retryTimer = setTimeout(requestDownload, RETRY_DELAY_MS);
+        if (error instanceof NetworkError || error instanceof ApiError) return;
+        runtime.services.crashReporter.reportError(error, operation);
+      } finally {
+        isRunning = false;
+      }
+    }
+
+    void requestDownload();
+    const unsubscribe = runtime.database.subscribe(requestDownload);
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void requestDownload();
+    });
+    return () => {
+      controller.abort();
+      clearTimeout(retryTimer);
+      unsubscribe();
+      appStateSubscription.remove();
+    };
+  }, [runtime, operation, createDownload, isOnline, isEnabled]);
+}
