@@ -20,3 +20,14 @@ test('filling the sample collection twice adds nothing', async ({ openApp }) => 
 
   await expect(page.getByRole('button', { name: /Alien/ })).toHaveCount(1);
 });
+
+test('the dev panel shows a sample barcode to the camera', async ({ openApp, stack }) => {
+  const { page } = await openApp({ hasSampleCollection: true });
+  await page.goto(stack.previewUrl);
+  await page.getByRole('tab', { name: 'Scan' }).click();
+
+  await page.getByRole('button', { name: 'Dev panel' }).click();
+  await page.getByRole('button', { name: 'Le Grand Bleu, Blu-ray', exact: true }).click();
+
+  await expect(page.getByText('Already in your collection').first()).toBeVisible();
+});
