@@ -9,6 +9,8 @@ const UNTRANSPILED_PACKAGES = [
   '@noble',
   'lucide-react-native',
   'uuid',
+  'fast-check',
+  'pure-rand',
   'victory[^/]*',
   'd3-[^/]*',
   'internmap',

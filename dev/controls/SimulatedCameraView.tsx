@@ -38,7 +38,7 @@ export function SimulatedCameraView({ isActive, onFrame, onReady }: CameraViewPr
         </RadialGradient>
       </Defs>
       <Rect x={-1500} y={-1500} width={3390} height={3780} fill="url(#table)" />
-      <G transform="rotate(-3 195 340)">
+      <G transform="translate(0 -82) rotate(-3 195 340)">
         <Rect x={40} y={30} width={310} height={430} rx={12} fill="#12294a" />
         {TEXT_LINE_WIDTHS.map((width, index) => (
           <Rect

@@ -1,11 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GUTTER } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Under this height, a fixed header and the keyboard would leave no room for a field. */
+const MIN_HEIGHT_FOR_FIXED_HEADER = 500;
 
 export interface SheetProps {
   title: string;
@@ -27,26 +30,25 @@ export function SheetContent({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const isHeaderFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_HEADER;
+  const headerRow = header !== null && (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        {header ?? (
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        )}
+      </View>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+    </View>
+  );
   return (
     <>
-      {header !== null && (
-        <View style={styles.header}>
-          <View style={styles.title}>
-            {header ?? (
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-            )}
-          </View>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </View>
-      )}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.body}
-        contentContainerStyle={styles.content}
-      >
-        {children}
+      {isHeaderFixed && headerRow}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+        {!isHeaderFixed && headerRow}
+        <View style={styles.content}>{children}</View>
       </ScrollView>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </>

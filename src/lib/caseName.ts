@@ -11,9 +11,12 @@ const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]/g;
 const BRACKETED_YEAR = /[([]((?:18|19|20)\d\d)[)\]]/;
 const TRAILING_YEAR = / ((?:18|19|20)\d\d)$/;
 const SEASON_LIST = / (?:(?:saisons?|seasons?) ?|s)(\d\d?\b(?: (?:(?:a|to|et|and) )?\d\d?\b)*)/;
-const SEASON_SUFFIX = / (?:(?:saisons?|seasons?)(?![a-z])|s\d\d?\b).*$/;
+const ORDINAL = '(?:premiere|first|second|seconde|third|[a-z]+(?:ieme|th)|\\d\\d?[a-z]+)';
+const SEASON_SUFFIX = new RegExp(
+  ` (?:(?:${ORDINAL} )?(?:saisons?|seasons?)(?![a-z])|s\\d\\d?\\b).*$`,
+);
 const BOX_SET_WORDS =
-  /\b(?:coffret|integrale|[a-z]+logie|trilogy|quadrilogy|anthology|saga|collection|complete|box ?set)\b(?: (?:des?|du|d|series?|\d+ films)\b)*/g;
+  /\b(?:coffret|integrale|[a-z]+logie|trilogy|quadrilogy|anthology|saga|collection|complete|box ?set)\b(?: (?:des?|du|d|la|series?|\d+ films)\b)*/g;
 const PACKAGING_SUFFIX =
   / (?:dvd|blu ?ray|bd|4k|uhd|ultra hd|3d|steelbook|combo|collector|vf|vo|vost(?:fr)?|1|i|(?:director s|final) cut|(?:edition|version)\b.*)$/;
 

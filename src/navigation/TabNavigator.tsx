@@ -1,8 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../responsive/layout';
+import { ThemeProvider, useScheme } from '../theme/ThemeProvider';
 import type { TabRoutes } from './routes';
 import { CollectionStack, ScanStack, SearchStack, SettingsStack, StatsStack } from './stacks';
 import { TabBar } from './TabBar';
@@ -10,7 +12,21 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
+  return <ThemedTabBar {...props} />;
+}
+
+/** The bar is dark under the Scan screen, which is dark in both schemes. */
+function ThemedTabBar(props: BottomTabBarProps): ReactElement {
+  const scheme = useScheme();
+  const { routes, index } = props.state;
+  const route = routes[index];
+  const isOnScanScreen =
+    route?.name === 'ScanTab' && (getFocusedRouteNameFromRoute(route) ?? 'Scan') === 'Scan';
+  return (
+    <ThemeProvider scheme={isOnScanScreen ? 'dark' : scheme}>
+      <TabBar {...props} />
+    </ThemeProvider>
+  );
 }
 
 function renderScene({ children }: { children: ReactElement }): ReactElement {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Edition } from '../../api/types';
@@ -49,6 +49,8 @@ interface DuplicateSheetProps {
   onSaveAnyway: () => void;
   onViewItem: (item: OwnedItem) => void;
   onCancel: () => void;
+  /** A sheet that opens over this one. */
+  children?: ReactNode;
 }
 
 /** Stops Manual Entry or an edit from creating a second item without the user's choice. */
@@ -60,6 +62,7 @@ export function DuplicateSheet({
   onSaveAnyway,
   onViewItem,
   onCancel,
+  children,
 }: DuplicateSheetProps): ReactElement {
   const { t } = useTranslation();
   const { edition, ownership, values } = check;
@@ -95,6 +98,7 @@ export function DuplicateSheet({
           {t('itemForm.mergeNote')}
         </Text>
       )}
+      {children}
     </Sheet>
   );
 }

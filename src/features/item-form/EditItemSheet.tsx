@@ -106,7 +106,6 @@ function EditSheet({ edit, header, onSubmit, onClose, children }: EditSheetProps
   const { save, duplicateCheck } = edit;
 
   function viewItem({ id }: OwnedItem): void {
-    edit.dismissDuplicate();
     confirmDiscard(() => {
       onClose();
       navigation.navigate('EditionDetail', { itemId: id });
@@ -122,8 +121,7 @@ function EditSheet({ edit, header, onSubmit, onClose, children }: EditSheetProps
     >
       {children}
       <CopyFields />
-      {discardSheet}
-      {duplicateCheck && (
+      {duplicateCheck ? (
         <DuplicateSheet
           isEdit
           check={duplicateCheck}
@@ -132,7 +130,11 @@ function EditSheet({ edit, header, onSubmit, onClose, children }: EditSheetProps
           onSaveAnyway={() => edit.saveAnyway(duplicateCheck)}
           onViewItem={viewItem}
           onCancel={edit.dismissDuplicate}
-        />
+        >
+          {discardSheet}
+        </DuplicateSheet>
+      ) : (
+        discardSheet
       )}
     </Sheet>
   );

@@ -50,9 +50,9 @@ export function ManualEntryForm({
     resolver: zodResolver(manualEntrySchema),
     defaultValues: { ...useNewItemInput(lastFormat), ...initialInput },
   });
-  const isSavedRef = useRef(false);
+  const canLeaveRef = useRef(false);
   const entry = useManualEntry((change) => {
-    isSavedRef.current = true;
+    canLeaveRef.current = true;
     onSaved(change);
     navigation.goBack();
   });
@@ -62,13 +62,16 @@ export function ManualEntryForm({
   const { confirmDiscard, discardSheet } = useDiscardPrompt(isDirty);
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
-    if (isSavedRef.current) leave();
+    if (canLeaveRef.current) leave();
     else confirmDiscard(leave);
   });
 
   function viewItem(item: OwnedItem): void {
-    entry.dismissDuplicate();
-    openTab(tabTargets.item(item.id));
+    confirmDiscard(() => {
+      canLeaveRef.current = true;
+      entry.dismissDuplicate();
+      openTab(tabTargets.item(item.id));
+    });
   }
 
   function searchCatalog(): void {
@@ -111,8 +114,7 @@ export function ManualEntryForm({
           />
         </View>
       </KeyboardAvoidingView>
-      {discardSheet}
-      {duplicateCheck && (
+      {duplicateCheck ? (
         <DuplicateSheet
           check={duplicateCheck}
           save={save}
@@ -120,7 +122,11 @@ export function ManualEntryForm({
           onSaveAnyway={() => entry.saveAnyway(duplicateCheck)}
           onViewItem={viewItem}
           onCancel={entry.dismissDuplicate}
-        />
+        >
+          {discardSheet}
+        </DuplicateSheet>
+      ) : (
+        discardSheet
       )}
     </FormProvider>
   );

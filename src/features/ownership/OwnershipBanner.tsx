@@ -64,7 +64,7 @@ export function OwnershipBanner({
               style={styles.link}
             >
               <Text variant="small">
-                {label} ·{' '}
+                {`${label}\u00a0·\u00a0`}
                 <Text variant="small" style={styles.underline}>
                   {t('common.view')}
                 </Text>

@@ -41,7 +41,8 @@ export async function downloadTitles(catalog: Catalog, ids: string[]): Promise<s
       { signal },
     );
     const listedIds = new Set(titles.flatMap((title) => title.editions.map(({ id }) => id)));
-    const storedIds = (await findEditionsOfTitles(database, batch)).map(({ id }) => id);
+    const foundIds = titles.map((title) => title.id);
+    const storedIds = (await findEditionsOfTitles(database, foundIds)).map(({ id }) => id);
     // An edition that its title no longer lists was linked to another title. It is read again
     // before the titles are marked as fresh, so that a failure here is retried.
     await downloadEditions(
@@ -49,7 +50,7 @@ export async function downloadTitles(catalog: Catalog, ids: string[]): Promise<s
       storedIds.filter((id) => !listedIds.has(id)),
     );
     await database.write(buildSaveTitles(titles), 'download');
-    unknownIds.push(...batch.filter((id) => !titles.some((title) => title.id === id)));
+    unknownIds.push(...batch.filter((id) => !foundIds.includes(id)));
   }
   return unknownIds;
 }

@@ -83,27 +83,26 @@ export function ScanView(): ReactElement {
         </ScreenHeader>
       }
       controls={
-        result === null && (
-          <>
-            <LastChangeCard />
-            <FormRow>
-              <Button
-                label={t('scan.pickImage')}
-                icon={ImageIcon}
-                variant="secondary"
-                isBusy={isPickingImage}
-                onPress={() => void scanner.pickImage()}
-              />
-              <Button
-                label={t('scan.typeCode')}
-                icon={KeyboardIcon}
-                variant="secondary"
-                onPress={() => setIsTyping(true)}
-              />
-            </FormRow>
-          </>
-        )
+        <>
+          <LastChangeCard />
+          <FormRow>
+            <Button
+              label={t('scan.pickImage')}
+              icon={ImageIcon}
+              variant="secondary"
+              isBusy={isPickingImage}
+              onPress={() => void scanner.pickImage()}
+            />
+            <Button
+              label={t('scan.typeCode')}
+              icon={KeyboardIcon}
+              variant="secondary"
+              onPress={() => setIsTyping(true)}
+            />
+          </FormRow>
+        </>
       }
+      hasSheet={result !== null}
       sheet={<ScanResultSheet scanner={scanner} />}
     >
       {isFocused && <StatusBar barStyle="light-content" />}

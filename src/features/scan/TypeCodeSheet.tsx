@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../item-form/FormTextField';
 import { barcodeSchema } from '../manual-entry/manualEntrySchema';
+import { useWriteGate } from '../offline/WriteGate';
 import { FindOnShelfButton } from './FindOnShelfButton';
 
 const typedCodeSchema = z.object({ ean: barcodeSchema });
@@ -27,7 +28,9 @@ export function TypeCodeSheet({
   onClose,
 }: TypeCodeSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { canWrite } = useWriteGate();
   const form = useForm({ resolver: zodResolver(typedCodeSchema), defaultValues: { ean: '' } });
+  const isUnreadable = form.formState.errors.ean !== undefined;
   const submit = form.handleSubmit(({ ean }) => {
     onClose();
     onSubmit(ean);
@@ -50,18 +53,16 @@ export function TypeCodeSheet({
         <Text variant="small" color="textSecondary">
           {t('scan.codeHelp')}
         </Text>
-        {form.formState.errors.ean && (
-          <>
-            <FindOnShelfButton onLeave={onClose} />
-            <Button
-              label={t('scan.manualEntry')}
-              variant="secondary"
-              onPress={() => {
-                onClose();
-                onManualEntry();
-              }}
-            />
-          </>
+        {isUnreadable && <FindOnShelfButton onLeave={onClose} />}
+        {isUnreadable && canWrite && (
+          <Button
+            label={t('scan.manualEntry')}
+            variant="secondary"
+            onPress={() => {
+              onClose();
+              onManualEntry();
+            }}
+          />
         )}
       </Sheet>
     </FormProvider>

@@ -7,7 +7,7 @@ import { isSameEdition } from '../../database/itemQueries';
 import { checkOwnership } from '../ownership/checkOwnership';
 import type { OwnershipStatus } from '../ownership/getOwnershipStatus';
 
-export const LOOKUP_TIMEOUT_MS = 3000;
+const LOOKUP_TIMEOUT_MS = 3000;
 
 /** One thing that a scanned code can be. A code can belong to several editions. */
 export type ScanMatch =
@@ -51,7 +51,7 @@ export async function findStoredMatches(database: Database, ean: string): Promis
   return toMatches(database, ean, editions);
 }
 
-interface LookupContext {
+export interface LookupContext {
   api: ApiClient;
   database: Database;
   signal: AbortSignal;

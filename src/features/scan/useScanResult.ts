@@ -1,13 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '../../state/RuntimeProvider';
-import {
-  findStoredMatches,
-  isOwnedBarcode,
-  lookUpMatches,
-  type ScanMatch,
-  selectMatch,
-} from './scanMatches';
+import { resolveBarcodes } from './resolveBarcodes';
+import { type ScanMatch, selectMatch } from './scanMatches';
 
 export type ScanResult = {
   /** What the camera or the user supplied. With `unreadable`, these are not valid barcodes. */
@@ -49,26 +44,17 @@ export function useScanResult(): ScanResultControls {
       if (!signal.aborted) setResult(newResult);
     }
     function showMatches(matches: ScanMatch[]): void {
-      showResult({ ...base, kind: 'matches', matches, selected: selectMatch(matches) });
-    }
-    // A stored edition that is not owned is looked up too: the catalog may have linked it since,
-    // or hold another edition with the same barcode.
-    async function completeMatches(ean: string, stored: ScanMatch[]): Promise<ScanMatch[]> {
-      if (stored.some(isOwnedBarcode)) return stored;
-      const matches: ScanMatch[] = connectivityStore.getState().isOnline
-        ? await lookUpMatches({ api, database, signal, onStoreError: reportError }, ean)
-        : [{ kind: 'unreachable', ean }];
-      return matches[0]?.kind === 'edition' || stored.length === 0 ? matches : stored;
+      showResult(
+        matches.length > 0
+          ? { ...base, kind: 'matches', matches, selected: selectMatch(matches) }
+          : { ...base, kind: 'checking' },
+      );
     }
 
     try {
-      const storedLists = await Promise.all(eans.map((ean) => findStoredMatches(database, ean)));
-      if (storedLists.flat().length > 0) showMatches(storedLists.flat());
-      else showResult({ ...base, kind: 'checking' });
-      const lists = await Promise.all(
-        eans.map((ean, index) => completeMatches(ean, storedLists[index] ?? [])),
-      );
-      showMatches(lists.flat());
+      const { isOnline } = connectivityStore.getState();
+      const context = { api, database, isOnline, signal, onStoreError: reportError };
+      showMatches(await resolveBarcodes(context, eans, showMatches));
     } catch (error) {
       reportError(error);
       showResult({ ...base, kind: 'failed' });

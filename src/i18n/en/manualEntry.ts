@@ -1,7 +1,7 @@
 export const manualEntry = {
   heading: 'Manual entry',
   unknownBarcode: 'This barcode is not in the catalog',
-  unknownBarcodeMessage: 'Type the title to check whether you own it, and to add it.',
+  unknownBarcodeMessage: 'Type the title to see if you own it.',
   searchCatalog: 'Search the catalog',
   title: 'Title',
   titlePlaceholder: 'As printed on the case',

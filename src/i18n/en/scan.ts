@@ -1,6 +1,7 @@
 export const scan = {
   hint: 'Point at the barcode',
   hintDetail: 'It is on the back of the case',
+  idle: 'The answer will appear here',
   torchOn: 'Turn on the torch',
   torchOff: 'Turn off the torch',
   pickImage: 'Pick an image',

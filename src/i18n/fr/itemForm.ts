@@ -19,7 +19,7 @@ export const itemForm: Translation<typeof english> = {
   customEdition: 'Cette édition n’est pas au catalogue. Elle sera enregistrée comme la vôtre.',
   photo: {
     label: 'Votre jaquette',
-    add: 'Ajouter une photo',
+    add: 'Ajouter',
     change: 'Changer',
     take: 'Prendre une photo',
     choose: 'Choisir une photo',

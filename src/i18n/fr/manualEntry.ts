@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const manualEntry: Translation<typeof english> = {
   heading: 'Saisie manuelle',
   unknownBarcode: 'Ce code-barres n’est pas au catalogue',
-  unknownBarcodeMessage: 'Saisissez le titre pour savoir si vous l’avez déjà, et pour l’ajouter.',
+  unknownBarcodeMessage: 'Saisissez le titre pour voir si vous l’avez.',
   searchCatalog: 'Chercher dans le catalogue',
   title: 'Titre',
   titlePlaceholder: 'Tel qu’écrit sur le boîtier',

@@ -4,9 +4,10 @@ import type { Translation } from '../translation';
 export const scan: Translation<typeof english> = {
   hint: 'Visez le code-barres',
   hintDetail: 'Il se trouve au dos du boîtier',
+  idle: 'La réponse s’affichera ici',
   torchOn: 'Allumer la lampe',
   torchOff: 'Éteindre la lampe',
-  pickImage: 'Choisir une image',
+  pickImage: 'Lire une image',
   typeCode: 'Saisir le code',
   findOnShelf: 'Chercher sur mon étagère',
   manualEntry: 'Saisie manuelle',
