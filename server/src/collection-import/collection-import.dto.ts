@@ -82,6 +82,7 @@ const importRowSchema = z
     reasons: z.array(importReasonSchema),
     item: importedItemSchema.nullable().describe('Set when matched or manual.'),
     editionId: idSchema.nullable().describe('Set when matched: one of `editions`.'),
+    matchedBy: z.enum(['id', 'barcode', 'title']).nullable().describe('Set when matched.'),
     manualEdition: importedEditionSchema.nullable().describe('Set when manual.'),
     duplicateOfLine: z.int().nullable(),
     candidateTitleIds: z.array(idSchema).describe('The `titles` that an unlinked row may be.'),

@@ -8,6 +8,7 @@ export function createImportRow(
   return {
     item: null,
     editionId: null,
+    matchedBy: null,
     manualEdition: null,
     duplicateOfLine: null,
     candidateTitleIds: [],

@@ -120,18 +120,21 @@ export function matchRow(
 ): ImportRow {
   const { line, title, item, exported } = row;
   const reasons = [...row.reasons];
-  const createMatchedRow = ({ id: editionId }: Edition): ImportRow =>
-    createImportRow({ line, title, outcome: 'matched', reasons, item, editionId });
+  const createMatchedRow = (
+    { id: editionId }: Edition,
+    matchedBy: ImportRow['matchedBy'],
+  ): ImportRow =>
+    createImportRow({ line, title, outcome: 'matched', reasons, item, editionId, matchedBy });
   const createRejectedRow = (code: ImportReason['code']): ImportRow => {
     reasons.unshift(createRowReason(code));
     return createImportRow({ line, title, outcome: 'rejected', reasons });
   };
 
   const exportedEdition = catalog.editionsById.get(exported.editionId ?? '');
-  if (exportedEdition && !exported.isManual) return createMatchedRow(exportedEdition);
+  if (exportedEdition && !exported.isManual) return createMatchedRow(exportedEdition, 'id');
   if (row.ean !== null && !exported.isManual) {
     const [edition, otherEdition] = findBarcodeEditions(row, catalog);
-    if (edition && !otherEdition) return createMatchedRow(edition);
+    if (edition && !otherEdition) return createMatchedRow(edition, 'barcode');
     reasons.push(createRowReason(edition ? 'ambiguous_barcode' : 'unknown_barcode'));
   }
 
@@ -144,7 +147,7 @@ export function matchRow(
   const [link] = includedTitles;
   if (link && row.ean === null && exported.editionId === null && !exported.isManual) {
     const edition = findTitleEdition(row, link, includedFormats, catalog);
-    if (edition) return createMatchedRow(edition);
+    if (edition) return createMatchedRow(edition, 'title');
   }
   if (reasonCode) reasons.push(createRowReason(reasonCode));
 
