@@ -14,7 +14,7 @@ const VERTICAL_SPACING = 20;
 const SKELETON_ROW_COUNT = 4;
 
 /** Every tile has this height, loaded or not, so that a grid never shifts. */
-function useTileHeight(width: number): number {
+export function useTileHeight(width: number): number {
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return Math.round(width / COVER_ASPECT_RATIO + TEXT_HEIGHT * textScale + VERTICAL_SPACING);
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { findAccessibilityViolations } from '../support/browser/accessibility';
 import { expect, TABLET_VIEWPORT, test } from '../support/browser/fixtures';
+import { waitUntilSettled } from '../support/browser/waitUntilSettled';
 
 const PHONE_LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 
@@ -23,7 +24,7 @@ async function scrollToResult(page: Page, name: RegExp) {
   await getResults(page).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 250);
-    await expect(getButton(page, name)).toBeInViewport({ ratio: 0.9, timeout: 150 });
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 0.99, timeout: 150 });
   }).toPass({ intervals: [0] });
 }
 
@@ -128,11 +129,15 @@ test('the grid loads further pages and keeps its position on return', async ({
   await openSearch(page);
   await getButton(page, 'Drama').click();
   await scrollToResult(page, name);
+  await waitUntilSettled(page);
+  const position = await getButton(page, name).boundingBox();
 
   await getButton(page, name).click();
+  await page.getByRole('heading', { name: 'Cast' }).waitFor();
   await getButton(page, 'Back').click();
+  await waitUntilSettled(page);
 
-  await expect(getButton(page, name)).toBeInViewport();
+  expect(await getButton(page, name).boundingBox()).toEqual(position);
 });
 
 test('a new search starts at the top of the grid', async ({ openApp, stack }) => {

@@ -55,6 +55,15 @@ describe('a typed barcode', () => {
     expect(await screen.findByText('Barcode unreadable, try again')).toBeOnTheScreen();
   });
 
+  test('is not called unknown when a Wi-Fi portal answers 404', async () => {
+    const { api, searchFor } = await renderSearch();
+    api.addRoute('GET', '/catalog/ean/{code}', () => new Response('Not found', { status: 404 }));
+
+    await searchFor(editions.duneDvd.ean);
+
+    expect(await screen.findByText('The catalog is not answering')).toBeOnTheScreen();
+  });
+
   test('whose lookup failed is found on retry', async () => {
     const { api, searchFor, pressButton } = await renderSearch();
     api.setFault({ type: 'failed', status: 503 });

@@ -51,6 +51,28 @@ defineScene('barcodes', { hasSampleCollection: true }, async ({ page, t, capture
   await capture('barcode-carried-title');
 });
 
+defineScene('manual items', {}, async ({ page, t, capture }) => {
+  async function saveAsDvd() {
+    await page.getByRole('radio', { name: t('common.formats.dvd') }).click();
+    await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  }
+  const field = await openSearch(page, t('common.tabs.search'));
+  await page.getByRole('button', { name: t('common.genres.western') }).click();
+  await field.fill('Dune');
+  await page.getByText(t('search.noResults.narrowedMessage')).waitFor();
+  await capture('no-results-in-genre');
+
+  await page.getByRole('button', { name: t('search.addManually') }).click();
+  await saveAsDvd();
+  await page.getByRole('button', { name: t('search.noResults.widen') }).click();
+  await page.getByText(t('search.possiblyOwned')).first().waitFor();
+  await capture('possibly-owned');
+
+  await page.getByRole('button', { name: /^Dune, 1984/ }).click();
+  await page.getByRole('heading', { name: t('ownership.possible_match') }).waitFor();
+  await capture('possibly-owned-title');
+});
+
 defineScene('filters', { entitlement: 'active' }, async ({ page, t, capture }) => {
   await openSearch(page, t('common.tabs.search'));
   await page.getByRole('button', { name: t('search.filters.title') }).click();

@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type ApiClient, callApi } from '../../api/client';
-import { ApiError } from '../../api/errors';
+import { fetchBarcodeEditions } from '../../api/fetchBarcodeEditions';
 import type { Edition } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
@@ -28,24 +27,6 @@ import { useEditionOwnerships } from '../title-detail/useEditionOwnerships';
 import { useOpenManualEntry } from '../title-detail/useOpenManualEntry';
 import { SearchFailed, SearchOffline } from './SearchUnavailable';
 
-async function fetchEditions(
-  api: ApiClient,
-  code: string,
-  signal: AbortSignal,
-): Promise<Edition[]> {
-  try {
-    const { editions } = await callApi(
-      (requestSignal) =>
-        api.GET('/catalog/ean/{code}', { params: { path: { code } }, signal: requestSignal }),
-      { signal },
-    );
-    return editions;
-  } catch (error) {
-    if (error instanceof ApiError && error.status === 404) return [];
-    throw error;
-  }
-}
-
 interface BarcodeResultsProps {
   barcode: string;
   onAddEdition: (edition: Edition) => void;
@@ -64,7 +45,7 @@ export function BarcodeResults({
   const openManualEntry = useOpenManualEntry();
   const lookup = useQuery({
     queryKey: queryKeys.remote('barcodeEditions', barcode),
-    queryFn: ({ signal }) => fetchEditions(api, barcode, signal),
+    queryFn: ({ signal }) => fetchBarcodeEditions(api, barcode, { signal }),
     enabled: isOnline,
     staleTime: STALE_TIME_MS.catalog,
   });

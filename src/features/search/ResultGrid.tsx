@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CoverTileRow } from '../../components/CoverTile';
+import { CoverTileRow, useTileHeight } from '../../components/CoverTile';
 import { useCoverGrid } from '../../responsive/coverGrid';
 import { useGridScroll } from '../../responsive/useGridScroll';
 import { ResultFooter } from './ResultFooter';
@@ -33,6 +32,8 @@ export function ResultGrid({
     () => Array.from({ length: Math.ceil(results.length / columnCount) }, (_, index) => index),
     [results, columnCount],
   );
+  // In a hidden screen the rows can measure zero, and shorter content would clamp the scroll offset.
+  const minHeight = rowCount * useTileHeight(coverWidth);
   const { listProps } = useGridScroll(columnCount, rowCount, search.queryHash);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -73,9 +74,7 @@ export function ResultGrid({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ minHeight, paddingBottom: 8 }}
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: 8 } });
