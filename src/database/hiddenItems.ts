@@ -35,10 +35,3 @@ export async function findHiddenItems(database: Database): Promise<OwnedItem[]> 
 export function declineMerge(database: Database): Promise<void> {
   return database.write([{ sql: 'UPDATE signed_in_account SET is_merge_declined = 1' }], 'edit');
 }
-
-export async function countVisibleItems(database: Database): Promise<number> {
-  const [row] = await database.query<{ itemCount: number }>(
-    'SELECT COUNT(*) AS itemCount FROM collection_listing',
-  );
-  return row?.itemCount ?? 0;
-}
