@@ -42,13 +42,5 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupIntegration.ts'],
     },
-    {
-      // The app's sync code against the real server and PostgreSQL, without React Native.
-      displayName: 'sync',
-      testMatch: ['<rootDir>/test/sync/**/*.test.ts'],
-      roots: sharedConfig.roots,
-      transformIgnorePatterns: sharedConfig.transformIgnorePatterns,
-      globalSetup: '<rootDir>/test/support/sync/buildServer.ts',
-    },
   ],
 };

@@ -253,6 +253,19 @@ describe.each(['earlier', 'later'])(
   },
 );
 
+test('one unknown barcode saved by hand on two offline devices leaves one item', async () => {
+  const { phone, tablet } = await createDevicePair(server);
+  const ean = '3459379419178';
+  await runWithClockOffset(-1000, () =>
+    phone.add(buildManualEdition({ ean }), { notes: 'earlier' }),
+  );
+  await tablet.add(buildManualEdition({ ean }), { notes: 'later' });
+
+  await syncInOrder(phone, tablet, phone);
+
+  expect(await phone.getItems()).toMatchObject([{ notes: 'later', syncState: 'conflict' }]);
+});
+
 test('two items can swap their editions', async () => {
   const { phone, tablet } = await createDevicePair(server);
   const [first, second, spare] = server.editions;
