@@ -121,7 +121,7 @@ defineScene('refusals', { hasSampleCollection: true }, async (scene) => {
   await page.getByText(t('sync.explanation.rejected')).waitFor();
   await capture('sync-rejected');
 
-  await account.sendRequest('DELETE', '/account').catch(() => null);
+  await account.sendRequest('DELETE', '/account');
   await pressButton(scene, t('sync.syncNow'));
   await page.getByText(t('account.sessionEnded')).waitFor();
   await capture('session-ended');

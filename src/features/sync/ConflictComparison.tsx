@@ -6,7 +6,7 @@ import { ListCard } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { DEFAULT_ITEM_FIELDS, type OwnedItem } from '../../database/collectionItem';
 import { useFormatters } from '../../i18n/useFormatters';
-import { formatBarcode, joinDetails } from '../../lib/text';
+import { joinDetails } from '../../lib/text';
 import { CatalogCover } from '../covers/CatalogCover';
 import { type ComparedField, getDifferingFields } from './itemValues';
 
@@ -60,7 +60,7 @@ function FieldValue({ item, field }: { item: OwnedItem; field: ComparedField }):
   const { title, format, year, ean } = item.edition;
   const formatFlag = (isSet: boolean): string => t(`sync.conflicts.values.${isSet ? 'yes' : 'no'}`);
   const texts: Record<ComparedField, string | null> = {
-    edition: joinDetails([title, year, t(`common.formats.${format}`), ean && formatBarcode(ean)]),
+    edition: joinDetails([title, year, t(`common.formats.${format}`), ean]),
     quantity: String(item.quantity),
     condition: t(`common.conditions.${item.condition}`),
     purchasePrice: item.purchasePriceCents === null ? null : formatPrice(item.purchasePriceCents),

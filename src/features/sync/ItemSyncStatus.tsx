@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { OwnedItem } from '../../database/collectionItem';
 import { type Conflict, findConflictsOfItems } from '../../database/conflicts';
@@ -46,12 +47,11 @@ export function ItemSyncStatus({ item }: { item: OwnedItem }): ReactElement {
     if (conflict) {
       return (
         <Touchable onPress={() => setReviewedConflict(conflict)}>
-          <Banner
-            tone="warning"
-            icon={GitCompareArrows}
-            title={t('sync.item.conflict')}
-            message={t('sync.item.review')}
-          />
+          <Banner tone="warning" icon={GitCompareArrows} title={t('sync.item.conflict')}>
+            <Text variant="smallStrong" color="accent">
+              {t('sync.item.review')}
+            </Text>
+          </Banner>
         </Touchable>
       );
     }

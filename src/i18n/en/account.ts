@@ -30,7 +30,8 @@ export const account = {
     otherAccountTitle: 'From another account',
     otherAccountMessage:
       'This includes the collection of {{emails}}, with any changes that were not sent to that account.',
-    declineNote: 'If not, nothing is deleted, and you can merge later from Settings.',
+    declineNote:
+      'If not, they are kept but hidden while you are signed in. You can merge later from Settings.',
     confirm: 'Merge into my account',
     decline: 'Not now',
     row: 'Merge items on this device',

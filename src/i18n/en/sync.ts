@@ -46,7 +46,7 @@ export const sync = {
     synced: 'Synced',
     paused: 'Sign in to sync',
     conflict: 'Changed on two devices',
-    review: 'Compare the two versions and choose one.',
+    review: 'Compare the two versions',
   },
   rejections: {
     title: 'Not accepted',

@@ -33,7 +33,8 @@ export const account: Translation<typeof english> = {
     otherAccountTitle: 'Issus d’un autre compte',
     otherAccountMessage:
       'Cela inclut la collection de {{emails}}, avec les modifications qui n’ont pas été envoyées à ce compte.',
-    declineNote: 'Sinon, rien n’est supprimé et vous pourrez fusionner plus tard dans Réglages.',
+    declineNote:
+      'Sinon, ils sont conservés mais masqués jusqu’à votre déconnexion. Vous pourrez fusionner plus tard dans Réglages.',
     confirm: 'Fusionner avec mon compte',
     decline: 'Plus tard',
     row: 'Fusionner les disques de cet appareil',

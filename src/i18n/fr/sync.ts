@@ -49,7 +49,7 @@ export const sync: Translation<typeof english> = {
     synced: 'Synchronisé',
     paused: 'Connectez-vous pour synchroniser',
     conflict: 'Modifié sur deux appareils',
-    review: 'Comparez les deux versions et choisissez.',
+    review: 'Comparer les deux versions',
   },
   rejections: {
     title: 'Refusés',
