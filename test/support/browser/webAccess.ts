@@ -19,7 +19,7 @@ export async function createServerAccount(stack: StackUrls, preset: EntitlementP
       body: JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}`);
-    return response.json();
+    return response.status === 204 ? null : response.json();
   }
 
   await sendRequest('PUT', '/fake-auth/entitlement', buildEntitlement(preset));
