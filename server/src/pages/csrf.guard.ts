@@ -11,11 +11,11 @@ export class CsrfGuard implements CanActivate {
   canActivate(context: ExecutionContext): boolean {
     const request = context.switchToHttp().getRequest<Request>();
     const response = context.switchToHttp().getResponse<Response>();
-    if (request.method === 'POST' && !this.cookies.csrf.validateRequest(request)) {
+    if (request.method === 'POST' && !this.cookies.hasValidCsrfToken(request)) {
       const message = 'csrfToken is missing or does not match its cookie';
       throw new ApiError(HttpStatus.FORBIDDEN, 'invalid_csrf_token', message);
     }
-    response.locals.csrfToken = this.cookies.csrf.generateCsrfToken(request, response);
+    response.locals.csrfToken = this.cookies.issueCsrfToken(request, response);
     return true;
   }
 }

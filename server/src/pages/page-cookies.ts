@@ -4,10 +4,17 @@ import type { CookieOptions, Request, Response } from 'express';
 import { deriveKey } from '../auth/auth-secrets.js';
 import { type Config, InjectConfig } from '../config/config.js';
 
+/** cookie-parser turns a value that starts with `j:` into an object. */
+function getTextCookie(request: Request, name: string): string | null {
+  const value: unknown = request.cookies[name];
+  return typeof value === 'string' ? value : null;
+}
+
 /** The two cookies of the hosted pages: the web session and the CSRF token. */
 @Injectable()
 export class PageCookies {
-  readonly csrf: DoubleCsrfUtilities;
+  private readonly csrf: DoubleCsrfUtilities;
+  private readonly csrfCookieName: string;
   private readonly sessionCookieName: string;
   private readonly options: CookieOptions;
 
@@ -18,9 +25,10 @@ export class PageCookies {
     const csrfSecret = deriveKey(config.AUTH_SECRET, 'csrf').toString('hex');
 
     this.sessionCookieName = `${prefix}-session`;
+    this.csrfCookieName = `${prefix}-csrf`;
     this.options = { httpOnly: true, secure: isSecure, sameSite: 'lax', path: '/' };
     this.csrf = doubleCsrf({
-      cookieName: `${prefix}-csrf`,
+      cookieName: this.csrfCookieName,
       cookieOptions: this.options,
       getSecret: () => csrfSecret,
       getSessionIdentifier: (request) => this.getWebToken(request) ?? '',
@@ -28,10 +36,18 @@ export class PageCookies {
     });
   }
 
+  hasValidCsrfToken(request: Request): boolean {
+    return this.csrf.validateRequest(request);
+  }
+
+  /** Keeps a valid token, so that the forms of other tabs still work. */
+  issueCsrfToken(request: Request, response: Response): string {
+    const overwrite = getTextCookie(request, this.csrfCookieName) === null;
+    return this.csrf.generateCsrfToken(request, response, { overwrite });
+  }
+
   getWebToken(request: Request): string | null {
-    // cookie-parser turns a value that starts with `j:` into an object.
-    const value: unknown = request.cookies[this.sessionCookieName];
-    return typeof value === 'string' ? value : null;
+    return getTextCookie(request, this.sessionCookieName);
   }
 
   setWebToken(response: Response, webToken: string, maxAgeMs: number): void {

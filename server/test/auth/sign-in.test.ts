@@ -75,6 +75,16 @@ describe('the sign-in page', () => {
       .expect(403);
   });
 
+  test.each(['j:{"a":1}', 'a.b', '%'])('replaces the invalid CSRF cookie %s', async (value) => {
+    await api.request.get('/auth/sign-in').set('Cookie', `cinerayon-csrf=${value}`).expect(200);
+  });
+
+  test('refuses a CSRF token that is not text', async () => {
+    const request = api.request.post('/auth/sign-in').set('Cookie', 'cinerayon-csrf=j:{"a":1}');
+
+    await request.send({ csrfToken: { a: 1 } }).expect(403);
+  });
+
   test('allows its form to redirect to the app, and no other page to frame it', async () => {
     const page = await api.request.get('/auth/sign-in');
 

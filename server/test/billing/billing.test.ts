@@ -127,6 +127,10 @@ describe('a billing event', () => {
     await postEvent(buildEvent(), { secret: randomBytes(32).toString('base64') }).expect(401);
   });
 
+  test.each(['v1', 'v1,', 'v1,%%%', 'é'])('is refused with the signature "%s"', async (value) => {
+    await postEvent(buildEvent()).set('webhook-signature', value).expect(401);
+  });
+
   test('is refused when its signature is an hour old', async () => {
     await postEvent(buildEvent(), { sentAt: new Date(Date.now() - hours(1)) }).expect(401);
   });
