@@ -3,10 +3,16 @@ import { type User, users } from '../account/account.tables.js';
 import { editions } from '../catalog/catalog.tables.js';
 import { covers } from '../covers/covers.tables.js';
 import type { Transaction } from '../database/database.js';
-import { appliedMutations, collectionItems, type ItemRow, type ItemState } from './sync.tables.js';
+import {
+  appliedMutations,
+  collectionItems,
+  type ItemRow,
+  type ItemState,
+  manualBarcode,
+} from './sync.tables.js';
 
 /** Sends `values` as one array parameter, where `inArray` builds one parameter for each. */
-function isAnyOf(column: Column, values: string[]): SQL {
+function isAnyOf(column: Column | SQL, values: string[]): SQL {
   return sql`${column} = ANY(${sql.param(values)})`;
 }
 
@@ -29,10 +35,11 @@ export class LockedCollection {
     private readonly user: User,
   ) {}
 
-  /** Returns the items that have the id of a change, or are undeleted and have its edition. */
+  /** Returns the items that have the id of a change, or are undeleted and have its edition or barcode. */
   findAffectedItems(changes: ItemState[]): Promise<ItemRow[]> {
     const ids = changes.map((change) => change.id);
     const editionIds = changes.map((change) => change.editionId);
+    const barcodes = changes.flatMap((change) => change.manualEdition?.ean ?? []);
     const { userId, id, editionId, deletedAt } = collectionItems;
     return this.transaction
       .select()
@@ -40,7 +47,11 @@ export class LockedCollection {
       .where(
         and(
           eq(userId, this.user.id),
-          or(isAnyOf(id, ids), and(isAnyOf(editionId, editionIds), isNull(deletedAt))),
+          or(
+            isAnyOf(id, ids),
+            and(isAnyOf(editionId, editionIds), isNull(deletedAt)),
+            and(isAnyOf(manualBarcode, barcodes), isNull(deletedAt)),
+          ),
         ),
       );
   }

@@ -3,7 +3,7 @@ import type { ItemState } from './sync.tables.js';
 
 export interface MergeInput {
   changes: ItemState[];
-  /** Every stored item that has the id of a change, or is undeleted and has its edition. */
+  /** Every stored item that has the id of a change, or is undeleted and has its edition or barcode. */
   storedItems: ItemState[];
   now: Date;
 }
@@ -32,10 +32,21 @@ function clampTimestamps(change: ItemState, stored: ItemState | undefined, now: 
   return { ...change, updatedAt, deletedAt: change.deletedAt && updatedAt };
 }
 
-/** Returns a tombstone for each undeleted item that shares its edition with a later one. */
-function replaceDuplicates(items: ItemState[], now: Date): ItemState[] {
+/** Two devices that save one unknown barcode by hand give the same disc two edition ids. */
+function getDiscKey({ editionId, manualEdition }: ItemState): string {
+  return manualEdition?.ean ? `${manualEdition.ean}:${manualEdition.format}` : editionId;
+}
+
+const UNIQUE_KEY_GETTERS = [(item: ItemState): string => item.editionId, getDiscKey];
+
+/** Returns a tombstone for each undeleted item that shares its key with a later one. */
+function replaceDuplicates(
+  items: ItemState[],
+  getKey: (item: ItemState) => string,
+  now: Date,
+): ItemState[] {
   const liveItems = items.filter((item) => item.deletedAt === null);
-  const groups = Map.groupBy(liveItems, (item) => item.editionId);
+  const groups = Map.groupBy(liveItems, getKey);
 
   return [...groups.values()].flatMap((group) => {
     const survivor = group.reduce((latest, item) =>
@@ -72,10 +83,12 @@ export function mergeChanges({ changes, storedItems, now }: MergeInput): MergeRe
     }
   }
 
-  for (const tombstone of replaceDuplicates([...itemsById.values()], now)) {
-    const replacedItem = itemsById.get(tombstone.id);
-    if (replacedItem) appliedMutationIds.delete(replacedItem.mutationId);
-    itemsById.set(tombstone.id, tombstone);
+  for (const getKey of UNIQUE_KEY_GETTERS) {
+    for (const tombstone of replaceDuplicates([...itemsById.values()], getKey, now)) {
+      const replacedItem = itemsById.get(tombstone.id);
+      if (replacedItem) appliedMutationIds.delete(replacedItem.mutationId);
+      itemsById.set(tombstone.id, tombstone);
+    }
   }
 
   const unchangedItems = new Set(storedItems);

@@ -18,6 +18,8 @@ import { createUserIdColumn } from '../account/account.tables.js';
 import { CONDITIONS } from '../domain/vocabulary.js';
 import type { ManualEdition } from './sync.dto.js';
 
+export const manualBarcode = sql`(manual_edition ->> 'ean')`;
+
 /** Ids are chosen by devices and scoped to the account, so no id can reach another account. */
 export const collectionItems = pgTable(
   'collection_items',
@@ -48,6 +50,9 @@ export const collectionItems = pgTable(
     uniqueIndex('collection_items_version_key').on(table.userId, table.version),
     uniqueIndex('collection_items_edition_key')
       .on(table.userId, table.editionId)
+      .where(sql`deleted_at IS NULL`),
+    index('collection_items_manual_barcode_index')
+      .on(table.userId, manualBarcode)
       .where(sql`deleted_at IS NULL`),
     index('collection_items_cover_index')
       .on(table.userId, table.personalCoverKey)

@@ -6,6 +6,7 @@ import {
   buildChange,
   buildDeletion,
   buildEdit,
+  buildManualEdition,
   getLiveItems,
   getPastTime,
   type ItemChange,
@@ -192,6 +193,30 @@ describe('one edition added on two devices', () => {
       items: [{ id: later.id }, { id: earlier.id, replacedByItemId: later.id }],
     });
     expect(await account.push(earlier)).toEqual(reply);
+  });
+});
+
+describe('one unknown barcode saved by hand on two devices', () => {
+  const ean = '3459379419178';
+
+  test('leaves the later item', async () => {
+    const earlier = await pushNewItem({ manualEdition: buildManualEdition({ ean }) });
+    const later = await pushNewItem({
+      manualEdition: buildManualEdition({ ean, title: 'Bretagne' }),
+      updatedAt: getPastTime('10:00'),
+    });
+
+    expect((await account.pull()).items).toMatchObject([
+      { id: earlier.id, replacedByItemId: later.id },
+      { id: later.id, deletedAt: null },
+    ]);
+  });
+
+  test('leaves both items when their formats differ', async () => {
+    await pushNewItem({ manualEdition: buildManualEdition({ ean, format: 'dvd' }) });
+    await pushNewItem({ manualEdition: buildManualEdition({ ean, format: 'bluray' }) });
+
+    expect(getLiveItems(await account.pull())).toHaveLength(2);
   });
 });
 

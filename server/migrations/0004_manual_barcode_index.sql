@@ -1,0 +1,1 @@
+CREATE INDEX "collection_items_manual_barcode_index" ON "collection_items" USING btree ("user_id",(manual_edition ->> 'ean')) WHERE deleted_at IS NULL;
