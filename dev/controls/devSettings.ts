@@ -4,7 +4,7 @@ import type { AdState } from '../ads/placeholderAdSlot';
 import type { BillingOutcome } from '../billing/fakeBilling';
 
 export const NETWORK_STATES = ['online', 'offline'] as const;
-export const CAMERA_STATES = ['available', 'denied', 'missing'] as const;
+export const CAMERA_STATES = ['available', 'unasked', 'denied', 'missing'] as const;
 
 export interface DevSettings {
   network: (typeof NETWORK_STATES)[number];

@@ -52,8 +52,14 @@ export function createSwitchableCamera(
 
   return {
     CameraView,
-    getPermission: async () => (isDenied() ? 'denied' : host.getPermission()),
-    requestPermission: async () => (isDenied() ? 'denied' : host.requestPermission()),
+    async getPermission() {
+      if (settings.getState().camera === 'unasked') return 'undetermined';
+      return isDenied() ? 'denied' : host.getPermission();
+    },
+    async requestPermission() {
+      if (settings.getState().camera === 'unasked') settings.setState({ camera: 'available' });
+      return isDenied() ? 'denied' : host.requestPermission();
+    },
     scanBarcode(code) {
       sampleFrames = [
         ...Array.from({ length: code === previousCode ? FRAMES_BEFORE_REPEAT : 0 }, () => []),

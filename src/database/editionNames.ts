@@ -6,6 +6,9 @@ import { type MediaType, normalizeText } from '../lib/domain';
 /** Marks the key of a box set with unknown films: "harrypotter*" stands for every Harry Potter. */
 const PREFIX_MARK = '*';
 
+/** People often type only this: "Les Deux Tours" for "Le Seigneur des anneaux : Les Deux Tours". */
+const SUBTITLE = /^.+(?::|\s[-–])\s(\S+\s.+)$/;
+
 /** One name of an edition's content, with what is known about the film or series behind it. */
 export interface ContentName {
   /** The keys under which an owned edition with this name is found. */
@@ -56,7 +59,9 @@ function getIncludedTitleNames(
   const facts = { year, mediaType, seasonNumbers, isIdentified };
   return [title, originalTitle].flatMap((name) => {
     if (!name) return [];
-    return isIdentified ? buildName(name, facts) : parseNames(name, facts);
+    if (!isIdentified) return parseNames(name, facts);
+    const subtitle = SUBTITLE.exec(name)?.[1];
+    return [name, ...(subtitle ? [subtitle] : [])].map((text) => buildName(text, facts));
   });
 }
 

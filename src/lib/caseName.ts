@@ -18,7 +18,10 @@ const SEASON_SUFFIX = new RegExp(
 const BOX_SET_WORDS =
   /\b(?:coffret|integrale|[a-z]+logie|trilogy|quadrilogy|anthology|saga|collection|complete|box ?set)\b(?: (?:des?|du|d|la|series?|\d+ films)\b)*/g;
 const PACKAGING_SUFFIX =
-  / (?:dvd|blu ?ray|bd|4k|uhd|ultra hd|3d|steelbook|combo|collector|vf|vo|vost(?:fr)?|1|i|(?:director s|final) cut|(?:edition|version)\b.*)$/;
+  / (?:dvd|blu ?ray|bd|4k|uhd|ultra hd|3d|steelbook|combo|collector(?: ?s)?|special|limited|ultimate|extended|widescreen|vf|vo|vost(?:fr)?|1|i|(?:director s|final) cut|(?:edition|version)\b.*)$/;
+
+/** Captures what precedes a dash when the rest names an edition: "Alien - 40th Anniversary 4K". */
+const TITLE_BEFORE_EDITION = /^(.+?)\s[-–]\s.*(?:dvd|blu.?ray|4k|uhd|[eé]dition|steelbook)/i;
 
 /** Returns the words of `text` that identify a title: no article at either end, no conjunction. */
 function getSignificantWords(text: string): string[] {
@@ -76,6 +79,8 @@ export function parseCaseName(name: string): CaseName {
   }
 
   addReading(name);
+  const titleBeforeEdition = TITLE_BEFORE_EDITION.exec(name)?.[1];
+  if (titleBeforeEdition) addReading(titleBeforeEdition);
   const unbracketedText = addReading(name.replace(BRACKETED_TEXT, ' '));
   const seasonlessText = addReading(unbracketedText.replace(SEASON_SUFFIX, ''));
   let text = addReading(seasonlessText.replace(BOX_SET_WORDS, ' '));

@@ -125,12 +125,12 @@ defineScene('copy with no barcode', {}, async (scene) => {
 });
 
 defineScene('edit form', { hasSampleCollection: true }, async (scene) => {
-  await pressButton(scene, /^Le Grand Bleu|^Alien/);
+  await pressButton(scene, /^Alien/);
   await pressButton(scene, scene.t('common.edit'));
   await scene.capture('edit');
 });
 
-for (const camera of ['denied', 'missing'] as const) {
+for (const camera of ['unasked', 'denied', 'missing'] as const) {
   defineScene(`camera ${camera}`, { camera }, async (scene) => {
     await openScanTab(scene);
     await scene.capture(`camera-${camera}`);
