@@ -35,7 +35,7 @@ export function Banner({ tone, icon, title, message, children }: BannerProps): R
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.banner, { borderColor, backgroundColor: colors[background] }]}
     >
-      <Icon glyph={icon} size={26} color={foreground} />
+      <Icon glyph={icon} size={24} color={foreground} />
       <View style={styles.content}>
         <Text variant="heading" color={foreground}>
           {title}
@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
+    gap: 10,
+    paddingHorizontal: 11,
     paddingVertical: 12,
     borderRadius: radii.button,
     borderWidth: 1,

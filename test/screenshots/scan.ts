@@ -130,9 +130,14 @@ defineScene('edit form', { hasSampleCollection: true }, async (scene) => {
   await scene.capture('edit');
 });
 
-for (const camera of ['unasked', 'denied', 'missing'] as const) {
+for (const [camera, problem] of [
+  ['unasked', 'undetermined'],
+  ['denied', 'denied'],
+  ['missing', 'unavailable'],
+] as const) {
   defineScene(`camera ${camera}`, { camera }, async (scene) => {
     await openScanTab(scene);
+    await scene.page.getByText(scene.t(`scan.camera.${problem}.title`)).waitFor();
     await scene.capture(`camera-${camera}`);
   });
 }

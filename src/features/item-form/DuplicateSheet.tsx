@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { OwnedItem } from '../../database/collectionItem';
 import { getNameKey } from '../../lib/caseName';
+import { hasSameContent } from '../ownership/contentParts';
 import { isDuplicate, type Ownership } from '../ownership/getOwnershipStatus';
 import { OwnershipBanner } from '../ownership/OwnershipBanner';
 import { FormActions, IncreaseActions } from './FormActions';
@@ -30,13 +31,14 @@ export function needsConfirmation(edition: Edition, ownership: Ownership): boole
   );
 }
 
-/** Returns the item that the form describes again: its edition, or its name and format. */
+/** Returns the item that the form describes again: its edition, or its format and content. */
 function findRepeatedItem({ edition, ownership }: DuplicateCheck): OwnedItem | undefined {
   if (ownership.status === 'same_edition') return ownership.items[0];
   return ownership.items.find(
     (item) =>
       item.edition.format === edition.format &&
-      getNameKey(item.edition.title) === getNameKey(edition.title),
+      (hasSameContent(item.edition, edition) ||
+        getNameKey(item.edition.title) === getNameKey(edition.title)),
   );
 }
 

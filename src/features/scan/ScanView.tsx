@@ -5,7 +5,7 @@ import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -92,12 +92,14 @@ export function ScanView(): ReactElement {
               variant="secondary"
               isBusy={isPickingImage}
               onPress={() => void scanner.pickImage()}
+              style={styles.button}
             />
             <Button
               label={t('scan.typeCode')}
               icon={KeyboardIcon}
               variant="secondary"
               onPress={() => setIsTyping(true)}
+              style={styles.button}
             />
           </FormRow>
         </>
@@ -120,3 +122,5 @@ export function ScanView(): ReactElement {
     </ScanLayout>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 8 } });

@@ -9,6 +9,7 @@ import { radii } from '../../theme/metrics';
 import { useColors } from '../../theme/ThemeProvider';
 
 const FRAME_ASPECT_RATIO = 1.85;
+const MAX_FRAME_WIDTH = 520;
 const MAX_FRAME_HEIGHT_SHARE = 0.3;
 /** Reaches every edge of the largest tablet, so that all but the frame is dimmed. */
 const DIM_SPREAD = 1600;
@@ -24,7 +25,7 @@ export function Viewfinder({ color, showsHint }: ViewfinderProps): ReactElement 
   const colors = useColors();
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const maxWidth = Math.min(height * MAX_FRAME_HEIGHT_SHARE * FRAME_ASPECT_RATIO, 420);
+  const maxWidth = Math.min(height * MAX_FRAME_HEIGHT_SHARE * FRAME_ASPECT_RATIO, MAX_FRAME_WIDTH);
   return (
     <View style={styles.area}>
       <View style={styles.spaceAbove} />
