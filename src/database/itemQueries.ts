@@ -6,6 +6,11 @@ import { queryIn } from './statements';
 
 export const SELECT_LIVE_ITEMS = `${SELECT_ITEMS} WHERE item.deleted_at IS NULL`;
 
+/** Returns the whole collection, hidden items included. */
+export async function findLiveItems(database: Database): Promise<OwnedItem[]> {
+  return (await database.query<OwnedItemRow>(SELECT_LIVE_ITEMS)).map(parseItemRow);
+}
+
 export async function findItemsByIds(database: Database, ids: string[]): Promise<OwnedItem[]> {
   const rows = await queryIn<OwnedItemRow>(database, `${SELECT_LIVE_ITEMS} AND item.id IN`, ids);
   return rows.map(parseItemRow);

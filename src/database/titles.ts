@@ -4,7 +4,8 @@ import type { Database } from './database';
 import { buildSaveEditions, parseEditionRow } from './editions';
 import { buildInserts, queryIn } from './statements';
 
-type TitleDocument = Omit<Title, 'editions'> & { editionIds: string[] };
+export type StoredTitle = Omit<Title, 'editions'>;
+type TitleDocument = StoredTitle & { editionIds: string[] };
 
 function toTitleDocument({ editions, ...title }: Title): TitleDocument {
   return { ...title, editionIds: editions.map((edition) => edition.id) };
@@ -39,6 +40,19 @@ export async function findEditionsOfTitles(
     titleIds,
   );
   return rows.map(parseEditionRow);
+}
+
+/** Returns the stored titles among `ids`, by id. */
+export async function findStoredTitles(
+  database: Database,
+  ids: string[],
+): Promise<Map<string, StoredTitle>> {
+  const rows = await queryIn<{ id: string; document: string }>(
+    database,
+    'SELECT id, document FROM titles WHERE id IN',
+    ids,
+  );
+  return new Map(rows.map(({ id, document }) => [id, JSON.parse(document) as StoredTitle]));
 }
 
 /** Returns the title as the API last sent it, or null when it was never stored. */

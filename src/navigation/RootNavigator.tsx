@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { WriteGateProvider } from '../features/offline/WriteGate';
+import { ImportScreen } from '../screens/ImportScreen';
 import { ManualEntryScreen } from '../screens/ManualEntryScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { useColors, useScheme } from '../theme/ThemeProvider';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
           <Root.Screen name="Tabs" component={TabNavigator} />
           <Root.Screen name="Paywall" component={PaywallScreen} />
           <Root.Screen name="ManualEntry" component={ManualEntryScreen} />
+          <Root.Screen name="Import" component={ImportScreen} />
         </Root.Navigator>
       </WriteGateProvider>
     </NavigationContainer>

@@ -30,6 +30,7 @@ export type SettingsRoutes = DetailRoutes & {
   Settings: undefined;
   Sync: undefined;
   About: undefined;
+  Export: undefined;
 };
 
 export type TabRoutes = {
@@ -44,6 +45,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Paywall: { feature?: PremiumFeature } | undefined;
+  Import: undefined;
   ManualEntry:
     | {
         barcode?: string;

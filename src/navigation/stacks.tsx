@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AboutScreen } from '../screens/AboutScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { EditionDetailScreen } from '../screens/EditionDetailScreen';
+import { ExportScreen } from '../screens/ExportScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -69,6 +70,7 @@ export function SettingsStack(): ReactElement {
     <Settings.Navigator screenOptions={SCREEN_OPTIONS}>
       <Settings.Screen name="Settings" component={SettingsScreen} />
       <Settings.Screen name="Sync" component={SyncScreen} />
+      <Settings.Screen name="Export" component={ExportScreen} />
       <Settings.Screen name="About" component={AboutScreen} />
       <Settings.Screen name="EditionDetail" component={EditionDetailScreen} />
       <Settings.Screen name="TitleDetail" component={TitleDetailScreen} />

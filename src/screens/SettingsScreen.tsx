@@ -7,6 +7,7 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { AccountCard } from '../features/settings/AccountCard';
 import { AccountSection } from '../features/settings/AccountSection';
 import { AppSection } from '../features/settings/AppSection';
+import { CollectionSection } from '../features/settings/CollectionSection';
 import { PremiumSection } from '../features/settings/PremiumSection';
 import type { SettingsRoutes } from '../navigation/routes';
 import { useAccount } from '../state/hooks';
@@ -22,6 +23,7 @@ export function SettingsScreen({
       <ScreenScrollView>
         <AccountCard onOpenSync={() => navigation.navigate('Sync')} />
         <PremiumSection />
+        <CollectionSection onOpenExport={() => navigation.navigate('Export')} />
         <AppSection onOpenAbout={() => navigation.navigate('About')} />
         {account && <AccountSection email={account.email} />}
       </ScreenScrollView>

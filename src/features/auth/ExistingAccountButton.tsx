@@ -18,6 +18,7 @@ export function ExistingAccountButton(): ReactElement {
     <Button
       label={t('account.haveAccount')}
       variant="plain"
+      size="compact"
       isBusy={signIn.isRunning}
       onPress={signIn.run}
     />

@@ -27,7 +27,7 @@ export function getPartPresence(
   return includedTitle.seasonNumbers.includes(seasonNumber) ? 'included' : 'absent';
 }
 
-function describeContent(edition: Edition): string {
+export function describeContent(edition: Edition): string {
   const parts = getContentParts(edition).map(
     (part) => `${part.title.titleId}/${part.seasonNumber}`,
   );

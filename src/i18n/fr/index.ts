@@ -14,3 +14,5 @@ export { ownership } from './ownership';
 export { scan } from './scan';
 export { prices } from './prices';
 export { stats } from './stats';
+export { exportFile } from './exportFile';
+export { importFile } from './importFile';
