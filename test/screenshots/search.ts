@@ -10,6 +10,15 @@ async function openSearch(page: Page, tabName: string) {
 
 defineScene('results', { hasSampleCollection: true }, async ({ page, t, capture }) => {
   const field = await openSearch(page, t('common.tabs.search'));
+  // The server resizes each poster on its first request.
+  await page
+    .getByRole('button', { name: t('common.genres.action') })
+    .locator('img')
+    .first()
+    .waitFor();
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+  );
   await capture('start');
 
   await page.getByRole('button', { name: t('common.genres.horror') }).click();

@@ -13,7 +13,7 @@ export const search: Translation<typeof english> = {
   bestMatches: 'Meilleurs résultats',
   corrected: 'Résultats pour «\u00a0{{text}}\u00a0»',
   owned: 'Possédé',
-  possiblyOwned: 'Possédé\u00a0?',
+  possiblyOwned: 'Déjà\u00a0?',
   nextPageFailed: 'Impossible de charger la suite.',
   addManually: 'L’ajouter à la main',
   offline: {
