@@ -246,6 +246,15 @@ describe('the backup reminder', () => {
     expect(screen.queryByText(REMINDER)).toBeNull();
   });
 
+  test('says that sync is paused when an account already has the collection', async () => {
+    const app = await renderSignedInSettings(buildEditions(51), { isOnline: false });
+
+    await signOut(app, 'Keep on this device');
+    await openTab(app, 'Collection');
+
+    expect(await screen.findByRole('button', { name: /^Sync is paused/ })).toBeOnTheScreen();
+  });
+
   test('is shown past 50 items until it is dismissed', async () => {
     const app = await renderCollection(buildEditions(51));
 

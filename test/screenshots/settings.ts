@@ -137,8 +137,9 @@ defineScene('backup reminder', {}, async (scene) => {
   await fillServerCollection(account, 60);
   await signInFromApp(scene, stack, account.email);
   await page.getByText(t('sync.time.justNow')).last().waitFor();
-  await pressButton(scene, t('account.signOut.action'));
-  await pressButton(scene, t('account.signOut.keep'));
+  await pressButton(scene, t('account.deletion.action'));
+  await page.getByRole('switch', { name: t('account.deletion.keepCopy') }).click();
+  await pressButton(scene, t('account.deletion.confirm'));
   await page.getByRole('tab', { name: t('common.tabs.collection') }).click();
   await capture('backup-reminder');
 });

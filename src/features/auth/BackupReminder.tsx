@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAccount, usePreference } from '../../state/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, radii } from '../../theme/metrics';
+import { useAccountSummary } from '../sync/useAccountSummary';
 import { useSignIn } from './useSignIn';
 
 const MAX_ITEM_COUNT_WITHOUT_REMINDER = 50;
@@ -21,6 +22,7 @@ export function BackupReminder({ itemCount }: { itemCount: number }): ReactEleme
   const { t } = useTranslation();
   const account = useAccount();
   const signIn = useSignIn();
+  const hasLastAccount = useAccountSummary() !== undefined;
   const [isDismissed, setIsDismissed] = usePreference('isBackupReminderDismissed');
 
   if (account !== null || isDismissed || itemCount <= MAX_ITEM_COUNT_WITHOUT_REMINDER) return null;
@@ -29,9 +31,13 @@ export function BackupReminder({ itemCount }: { itemCount: number }): ReactEleme
       <Touchable aria-busy={signIn.isRunning} onPress={signIn.run} style={styles.action}>
         <Icon glyph={CloudUpload} size={22} color="accent" />
         <View style={styles.labels}>
-          <Text variant="label">{t('account.backupReminder.title')}</Text>
+          <Text variant="label">
+            {t(
+              hasLastAccount ? 'account.signedOut.returningTitle' : 'account.backupReminder.title',
+            )}
+          </Text>
           <Text variant="smallStrong" color="accent">
-            {t('account.backupReminder.action')}
+            {t(hasLastAccount ? 'account.signIn' : 'account.backupReminder.action')}
           </Text>
         </View>
       </Touchable>
