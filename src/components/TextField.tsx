@@ -63,6 +63,7 @@ export function TextField({
           styles.input,
           isStepper && styles.centered,
           inputProps.multiline && styles.multiline,
+          inputProps.multiline && Boolean(inputProps.value) && styles.filledMultiline,
         ]}
       />
       {trailing}
@@ -97,4 +98,5 @@ const useStyles = createStyles((colors) => ({
     color: colors.text,
   },
   multiline: { maxHeight: 140, textAlignVertical: 'top' },
+  filledMultiline: { minHeight: 84 },
 }));

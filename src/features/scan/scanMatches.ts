@@ -1,5 +1,6 @@
-import { type ApiClient, callApi } from '../../api/client';
+import type { ApiClient } from '../../api/client';
 import { ApiError, NetworkError } from '../../api/errors';
+import { fetchBarcodeEditions } from '../../api/fetchBarcodeEditions';
 import type { Edition } from '../../api/types';
 import type { Database } from '../../database/database';
 import { buildSaveEditions, findCatalogEditionsByBarcode } from '../../database/editions';
@@ -65,17 +66,13 @@ export async function lookUpMatches(
 ): Promise<ScanMatch[]> {
   let editions: Edition[];
   try {
-    ({ editions } = await callApi(
-      (requestSignal) =>
-        api.GET('/catalog/ean/{code}', { params: { path: { code: ean } }, signal: requestSignal }),
-      { signal, timeoutMs: LOOKUP_TIMEOUT_MS },
-    ));
+    editions = await fetchBarcodeEditions(api, ean, { signal, timeoutMs: LOOKUP_TIMEOUT_MS });
   } catch (error) {
     if (!(error instanceof ApiError || error instanceof NetworkError)) throw error;
-    // A 404 with no error code comes from a proxy or a Wi-Fi portal, not from the catalog.
-    const isUnknown = error instanceof ApiError && error.status === 404 && error.code !== 'unknown';
-    return [{ kind: isUnknown ? 'unknown' : 'unreachable', ean }];
+    return [{ kind: 'unreachable', ean }];
   }
+  if (editions.length === 0) return [{ kind: 'unknown', ean }];
+
   // A full disk must not keep the answer from showing.
   await database.write(buildSaveEditions(editions), 'download').catch(onStoreError);
   return toMatches(database, ean, editions);
