@@ -1,6 +1,6 @@
 import type { Edition, IncludedTitle, TitleSummary } from '../api/types';
 import { removeDuplicates } from '../lib/arrays';
-import { getNameKey, getPrefixKeys, parseCaseName } from '../lib/caseName';
+import { getNameKey, getPrefixKeys, getSuffixKeys, parseCaseName } from '../lib/caseName';
 import { type MediaType, normalizeText } from '../lib/domain';
 
 /** Marks the key of a box set with unknown films: "harrypotter*" stands for every Harry Potter. */
@@ -27,10 +27,12 @@ type ContentFacts = Omit<ContentName, 'storedKeys' | 'lookupKeys'>;
 function buildName(text: string, facts: ContentFacts, isBoxSet = false): ContentName {
   // A name with no letter or digit, such as "$", has an empty key and is compared as written.
   const key = getNameKey(text) || text.trim();
+  // People shorten a long title to its end: "Amélie Poulain".
+  const suffixKeys = facts.isIdentified ? getSuffixKeys(text) : [];
   return {
     ...facts,
     storedKeys: isBoxSet ? [key, key + PREFIX_MARK] : [key],
-    lookupKeys: [key, ...getPrefixKeys(text).map((prefix) => prefix + PREFIX_MARK)],
+    lookupKeys: [key, ...suffixKeys, ...getPrefixKeys(text).map((prefix) => prefix + PREFIX_MARK)],
   };
 }
 

@@ -44,6 +44,12 @@ export function getPrefixKeys(name: string): string[] {
   return words.map((_word, index) => words.slice(0, index + 1).join(''));
 }
 
+/** Returns the keys of the last two words of `name`, of its last three, and so on. */
+export function getSuffixKeys(name: string): string[] {
+  const words = getSignificantWords(name);
+  return words.slice(1, -1).map((_word, index) => words.slice(index + 1).join(''));
+}
+
 function parseSeasonNumbers(name: string): number[] {
   const text = normalizeText(name.replace(/(\d)\s*[-–]\s*(?=\d)/g, '$1 to '));
   const list = SEASON_LIST.exec(text)?.[1] ?? '';

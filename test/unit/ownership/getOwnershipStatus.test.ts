@@ -146,6 +146,7 @@ describe('an unlinked item', () => {
     ['Saw 3D Blu-ray', null, buildFilm('Saw 3D', 2010)],
     ['Blade Runner 2049', 2017, buildFilm('Blade Runner 2049', 2017)],
     ['les deux tours', null, buildFilm('Le Seigneur des anneaux : Les Deux Tours', 2002)],
+    ['Amélie Poulain', null, editions.amelieDvd],
     ['$', null, buildFilm('$', 1971)],
     ['Matrix Reloaded', null, editions.matrixTrilogyBluray],
     ['Coffret Matrix', 2004, buildFilm('Matrix Reloaded', 2003)],
