@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type CoverGrid, GRID_GAP } from '../responsive/coverGrid';
-import { COVER_ASPECT_RATIO, GUTTER } from '../theme/metrics';
+import { COVER_ASPECT_RATIO, GUTTER, radii } from '../theme/metrics';
+import { useColors } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, textVariants } from '../theme/typography';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
@@ -61,6 +62,11 @@ export function CoverTileSkeleton({ width }: { width: number }): ReactElement {
   );
 }
 
+/** Drawn over the cover of the tile that the detail pane shows. */
+export function SelectionOutline(): ReactElement {
+  return <View style={[styles.selection, { borderColor: useColors().accent }]} />;
+}
+
 export function CoverTileRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
@@ -87,6 +93,7 @@ export function CoverGridSkeleton({
 
 const styles = StyleSheet.create({
   title: { marginTop: 7, marginBottom: 1, lineHeight: TITLE_LINE_HEIGHT },
+  selection: { position: 'absolute', inset: 0, borderRadius: radii.cover, borderWidth: 3 },
   skeleton: { gap: 8 },
   row: { flexDirection: 'row', gap: GRID_GAP, paddingHorizontal: GUTTER },
   gridSkeleton: { flex: 1, overflow: 'hidden' },

@@ -2,5 +2,3 @@
 export function joinDetails(parts: (string | number | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
-
-export { formatBarcode } from './domain';

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
+import { Panes } from '../components/Panes';
 import { Screen } from '../components/Screen';
 import { AdBanner } from '../features/ads/AdBanner';
 import { CollectionBrowser } from '../features/collection/CollectionBrowser';
@@ -11,15 +11,11 @@ import { useItem } from '../features/collection/useItem';
 import { EditionDetail } from '../features/edition-detail/EditionDetail';
 import type { CollectionRoutes } from '../navigation/routes';
 import { useLayout } from '../responsive/layout';
-import { createStyles } from '../theme/createStyles';
-
-const DETAIL_PANE_WIDTH = 360;
 
 export function CollectionScreen({
   navigation,
   route,
 }: NativeStackScreenProps<CollectionRoutes, 'Collection'>): ReactElement {
-  const styles = useStyles();
   const { hasTwoPanes } = useLayout();
   const find = useFind(route.params?.findRequestedAt);
   const query = useListingQuery(find.text);
@@ -36,7 +32,7 @@ export function CollectionScreen({
   }
 
   return (
-    <View style={styles.panes}>
+    <Panes detail={paneItem && <EditionDetail key={paneItem.id} item={paneItem} />}>
       <Screen>
         <CollectionBrowser
           query={query}
@@ -46,16 +42,6 @@ export function CollectionScreen({
         />
         <AdBanner placement="collection" />
       </Screen>
-      {paneItem && (
-        <View style={styles.detailPane}>
-          <EditionDetail key={paneItem.id} item={paneItem} />
-        </View>
-      )}
-    </View>
+    </Panes>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  detailPane: { width: DETAIL_PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.border },
-}));

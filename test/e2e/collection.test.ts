@@ -10,6 +10,18 @@ test('the A to Z index jumps to a letter', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: /^Parasite/ })).toBeInViewport();
 });
 
+test('the grid keeps its position on return from Edition Detail', async ({ openApp }) => {
+  const { page } = await openApp({ hasSampleCollection: true });
+  const tile = page.getByRole('button', { name: /^Nosferatu/ });
+  await page.getByRole('button', { name: /^Alien/ }).hover();
+  await page.mouse.wheel(0, 1050);
+
+  await tile.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(tile).toBeInViewport();
+});
+
 test('a rotation keeps the scroll position', async ({ openApp }) => {
   const { page } = await openApp({ hasSampleCollection: true });
   await page.getByRole('button', { name: /^Alien/ }).hover();

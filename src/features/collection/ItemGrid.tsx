@@ -1,11 +1,10 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
 
 import { CoverTileRow } from '../../components/CoverTile';
 import { findInitialOffset, type ListingQuery } from '../../database/listing';
 import { useCoverGrid } from '../../responsive/coverGrid';
+import { useGridScroll } from '../../components/useGridScroll';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { GUTTER } from '../../theme/metrics';
 import { useSyncRefresh } from '../sync/useSyncRefresh';
@@ -35,28 +34,17 @@ export function ItemGrid({
 }: ItemGridProps): ReactElement {
   const { database, services } = useRuntime();
   const refreshControl = useSyncRefresh();
-  const listRef = useRef<FlashListRef<number>>(null);
-  const firstVisibleItemIndex = useRef(0);
-  useScrollToTop(listRef);
 
   const hasIndex = query.sort.key === 'title' && itemCount >= MIN_ITEM_COUNT_FOR_INDEX;
   const gridWidth = hasIndex ? width + GUTTER - ALPHABET_INDEX_WIDTH : width;
-  const { columnCount, coverWidth } = useCoverGrid(gridWidth);
+  const grid = useCoverGrid(gridWidth);
+  const { columnCount, coverWidth } = grid;
   const rowCount = Math.ceil(itemCount / columnCount);
   const rowIndexes = useMemo(
     () => Array.from({ length: rowCount }, (_, index) => index),
     [rowCount],
   );
-
-  useEffect(() => {
-    firstVisibleItemIndex.current = 0;
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
-  function scrollToItem(itemIndex: number): void {
-    const index = Math.min(Math.floor(itemIndex / columnCount), rowCount - 1);
-    void listRef.current?.scrollToIndex({ index, animated: false });
-  }
+  const { listProps, scrollToItem } = useGridScroll(grid, rowCount, query);
 
   function scrollToInitial(initial: string): void {
     findInitialOffset(database, query, initial).then(scrollToItem, (error: unknown) =>
@@ -87,22 +75,11 @@ export function ItemGrid({
       <FlashList
         // A rotation changes what each row holds, so the list starts again at the same item.
         key={columnCount}
-        ref={listRef}
+        {...listProps}
         data={rowIndexes}
         renderItem={renderRow}
         refreshControl={refreshControl}
-        onLoad={() => {
-          if (firstVisibleItemIndex.current > 0) scrollToItem(firstVisibleItemIndex.current);
-        }}
-        onScroll={() => {
-          firstVisibleItemIndex.current =
-            (listRef.current?.getFirstVisibleIndex() ?? 0) * columnCount;
-        }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!hasIndex}
-        contentContainerStyle={styles.content}
       />
       {hasIndex && (
         <AlphabetIndex
@@ -113,5 +90,3 @@ export function ItemGrid({
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: 8 } });

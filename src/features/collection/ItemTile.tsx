@@ -1,14 +1,13 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CoverTile, CoverTileSkeleton } from '../../components/CoverTile';
+import { CoverTile, CoverTileSkeleton, SelectionOutline } from '../../components/CoverTile';
 import { FormatBadge } from '../../components/FormatBadge';
 import type { ListingQuery } from '../../database/listing';
 import { joinDetails } from '../../lib/text';
 import { overlayColors, palettes } from '../../theme/colors';
-import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/metrics';
 import { useIsPremium } from '../billing/usePremiumGate';
 import { CatalogCover } from '../covers/CatalogCover';
@@ -30,7 +29,6 @@ export function ItemTile({
   selectedItemId,
   onOpen,
 }: ItemTileProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const isPremium = useIsPremium();
   const item = useListedItem(query, index);
@@ -72,14 +70,14 @@ export function ItemTile({
               </View>
             )}
           </View>
-          {item.id === selectedItemId && <View style={styles.selection} />}
+          {item.id === selectedItemId && <SelectionOutline />}
         </CatalogCover>
       }
     />
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   badges: {
     position: 'absolute',
     top: 6,
@@ -90,11 +88,4 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'flex-start',
   },
   star: { padding: 4, borderRadius: radii.pill, backgroundColor: overlayColors.fill },
-  selection: {
-    position: 'absolute',
-    inset: 0,
-    borderRadius: radii.cover,
-    borderWidth: 3,
-    borderColor: colors.accent,
-  },
-}));
+});

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import type { OwnedItem } from '../../database/collectionItem';
 import { useFormatters } from '../../i18n/useFormatters';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import type { TextVariant } from '../../theme/typography';
 import { useQuickEdit } from './useQuickEdit';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import { ScanSheet } from './ScanSheet';
 
 export function CheckingSheet({

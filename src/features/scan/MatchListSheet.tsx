@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import { EditionSummary } from '../item-form/EditionSummary';
 import type { OwnershipStatus } from '../ownership/getOwnershipStatus';
 import { STATUS_SIGNALS } from '../ownership/statusSignals';

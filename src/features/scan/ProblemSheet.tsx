@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import { FormRow } from '../item-form/FormRow';
 import { STATUS_SIGNALS } from '../ownership/statusSignals';
 import { useAnnouncement } from '../ownership/useAnnouncement';

@@ -15,7 +15,7 @@ import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { findItemsByBarcode } from '../../database/itemQueries';
 import { removeDuplicatesBy } from '../../lib/arrays';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import { useIsOnline } from '../../state/hooks';
 import { queryKeys, STALE_TIME_MS } from '../../state/queryKeys';
 import { useRuntime } from '../../state/RuntimeProvider';

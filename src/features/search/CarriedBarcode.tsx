@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, radii } from '../../theme/metrics';
 

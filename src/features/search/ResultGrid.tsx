@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { CoverTileRow, useTileHeight } from '../../components/CoverTile';
+import { CoverTileRow } from '../../components/CoverTile';
 import { useCoverGrid } from '../../responsive/coverGrid';
-import { useGridScroll } from '../../responsive/useGridScroll';
+import { useGridScroll } from '../../components/useGridScroll';
 import { ResultFooter } from './ResultFooter';
 import { ResultTile } from './ResultTile';
 import type { SearchResults } from './useTitleSearch';
@@ -32,9 +32,7 @@ export function ResultGrid({
     () => Array.from({ length: Math.ceil(results.length / columnCount) }, (_, index) => index),
     [results, columnCount],
   );
-  // In a hidden screen the rows can measure zero, and shorter content would clamp the scroll offset.
-  const minHeight = rowCount * useTileHeight(coverWidth);
-  const { listProps } = useGridScroll(columnCount, rowCount, search.queryHash);
+  const { listProps } = useGridScroll(grid, rowCount, search.queryHash);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {
@@ -71,10 +69,6 @@ export function ResultGrid({
       refreshing={isRefreshing}
       onRefresh={() => void refresh()}
       ListFooterComponent={<ResultFooter search={search} grid={grid} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ minHeight, paddingBottom: 8 }}
     />
   );
 }

@@ -1,13 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CoverTile } from '../../components/CoverTile';
+import { CoverTile, SelectionOutline } from '../../components/CoverTile';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../lib/text';
 import { overlayColors, palettes } from '../../theme/colors';
-import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/metrics';
 import { CatalogCover } from '../covers/CatalogCover';
 import { isOwned } from '../ownership/getOwnershipStatus';
@@ -25,7 +24,6 @@ interface ResultTileProps {
 }
 
 export function ResultTile({ result, width, isSelected, onOpen }: ResultTileProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { title } = result;
   const ownership = useResultOwnership(result);
@@ -74,14 +72,14 @@ export function ResultTile({ result, width, isSelected, onOpen }: ResultTileProp
               </Text>
             </View>
           )}
-          {isSelected && <View style={styles.selection} />}
+          {isSelected && <SelectionOutline />}
         </CatalogCover>
       }
     />
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     top: 6,
@@ -97,11 +95,4 @@ const useStyles = createStyles((colors) => ({
   ownedMark: { backgroundColor: palettes.dark.success },
   possibleMark: { backgroundColor: palettes.dark.warning },
   questionMark: { color: palettes.dark.background },
-  selection: {
-    position: 'absolute',
-    inset: 0,
-    borderRadius: radii.cover,
-    borderWidth: 3,
-    borderColor: colors.accent,
-  },
-}));
+});

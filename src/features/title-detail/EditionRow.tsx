@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { OwnedItem } from '../../database/collectionItem';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CatalogCover } from '../covers/CatalogCover';
 import { describeFormats } from '../ownership/describeOwnership';

@@ -12,7 +12,7 @@ import { DetailPage } from '../../components/DetailPage';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { formatBarcode } from '../../lib/text';
+import { formatBarcode } from '../../lib/domain';
 import { useCoverUri } from '../covers/useCoverUri';
 import { OwnedSummary } from './OwnedSummary';
 import { Synopsis } from './Synopsis';

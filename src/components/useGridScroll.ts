@@ -1,15 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef } from 'react';
+
+import type { CoverGrid } from '../responsive/coverGrid';
+import { useTileHeight } from './CoverTile';
 
 interface GridScroll {
   scrollToItem: (itemIndex: number) => void;
   /** For a FlashList of row indexes that has `key={columnCount}`. */
-  listProps: {
-    ref: RefObject<FlashListRef<number> | null>;
-    onLoad: () => void;
-    onScroll: () => void;
-  };
+  listProps: Partial<FlashListProps<number>> & { ref: RefObject<FlashListRef<number> | null> };
 }
 
 /**
@@ -17,13 +16,15 @@ interface GridScroll {
  * `contentKey` changes, and when the user taps the current tab.
  */
 export function useGridScroll(
-  columnCount: number,
+  { columnCount, coverWidth }: CoverGrid,
   rowCount: number,
   contentKey: unknown,
 ): GridScroll {
   const listRef = useRef<FlashListRef<number>>(null);
   const firstVisibleItemIndex = useRef(0);
   useScrollToTop(listRef);
+  // In a hidden screen the rows can measure zero, and shorter content would clamp the scroll offset.
+  const minHeight = rowCount * useTileHeight(coverWidth);
 
   useEffect(() => {
     firstVisibleItemIndex.current = 0;
@@ -39,6 +40,10 @@ export function useGridScroll(
     scrollToItem,
     listProps: {
       ref: listRef,
+      contentContainerStyle: { minHeight, paddingBottom: 8 },
+      maintainVisibleContentPosition: { disabled: true },
+      keyboardDismissMode: 'on-drag',
+      keyboardShouldPersistTaps: 'handled',
       onLoad: () => {
         if (firstVisibleItemIndex.current > 0) scrollToItem(firstVisibleItemIndex.current);
       },
