@@ -28,6 +28,13 @@ textarea {
   outline: none;
 }
 
+/* A phone keeps the layout of a screen that another one covers. The web stack removes it, so a
+   FlashList there would measure its rows as 0 px high and mount all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .dev-panel-handle {
   position: fixed;
   top: 0;
