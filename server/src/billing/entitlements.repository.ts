@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { lockUser } from '../account/users.repository.js';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { runTransaction } from '../database/run-transaction.js';
 import { billingEvents, entitlements } from './billing.tables.js';
 import {
   type BillingEvent,
@@ -26,7 +27,7 @@ export class EntitlementsRepository {
 
   /** A repeated event id changes nothing. Returns false when the account does not exist. */
   recordEvent(userId: string, event: BillingEvent): Promise<boolean> {
-    return this.database.transaction(async (transaction) => {
+    return runTransaction(this.database, async (transaction) => {
       if (!(await lockUser(transaction, userId))) return false;
 
       await transaction

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { isAnyOf } from '../database/is-any-of.js';
 import type { MediaType } from '../domain/vocabulary.js';
 import { getImagePath } from '../images/image-path.js';
 import type { Title } from './catalog.dto.js';
@@ -29,7 +30,7 @@ export class TitlesRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
   findByIds(ids: string[]): Promise<TitleDetails[]> {
-    return this.findWhere(inArray(titles.id, ids));
+    return this.findWhere(isAnyOf(titles.id, ids));
   }
 
   findByTmdbId(tmdbId: number, mediaType?: MediaType): Promise<TitleDetails[]> {

@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 import { TitleMatcher, type TitleReference } from '../catalog-import/title-matcher.js';
 import type { TitleSummary } from '../catalog/catalog.dto.js';
 import { editions, titles } from '../catalog/catalog.tables.js';
 import { titleSummaryColumns, withPosterPath } from '../catalog/titles.repository.js';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { isAnyOf } from '../database/is-any-of.js';
 
-/** Each list is one array parameter: a file can hold more values than a statement has parameters. */
 @Injectable()
 export class CollectionImportRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
@@ -19,7 +18,7 @@ export class CollectionImportRepository {
     const rows = await this.database
       .select({ id: editions.id })
       .from(editions)
-      .where(sql`${editions.ean} = ANY(${sql.param(barcodes)})`);
+      .where(isAnyOf(editions.ean, barcodes));
     return rows.map(({ id }) => id);
   }
 
@@ -27,7 +26,7 @@ export class CollectionImportRepository {
     const rows = await this.database
       .select(titleSummaryColumns)
       .from(titles)
-      .where(sql`${titles.id} = ANY(${sql.param(ids)})`);
+      .where(isAnyOf(titles.id, ids));
     return rows.map(withPosterPath);
   }
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, lt } from 'drizzle-orm';
 import { lockUser } from '../account/users.repository.js';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { runTransaction } from '../database/run-transaction.js';
 import { type CoverId, covers } from './covers.tables.js';
 
 @Injectable()
@@ -14,10 +15,10 @@ export class CoversRepository {
    * false when the account is deleted.
    */
   async insert(id: CoverId, writeFile: () => Promise<void>): Promise<boolean> {
-    await this.database.transaction(async (transaction) => {
+    await runTransaction(this.database, async (transaction) => {
       if (await lockUser(transaction, id.userId)) await transaction.insert(covers).values(id);
     });
-    return this.database.transaction(async (transaction) => {
+    return runTransaction(this.database, async (transaction) => {
       if (!(await lockUser(transaction, id.userId))) return false;
       await writeFile();
       return true;
@@ -33,7 +34,7 @@ export class CoversRepository {
 
   /** Does nothing if a push has referenced the cover since it was found. */
   deleteUnreferenced(id: CoverId, cutoff: Date, deleteFile: () => Promise<void>): Promise<void> {
-    return this.database.transaction(async (transaction) => {
+    return runTransaction(this.database, async (transaction) => {
       await lockUser(transaction, id.userId);
       const rows = await transaction
         .delete(covers)

@@ -11,10 +11,11 @@ const NETWORK_ERROR_CODES = new Set([
   'EAI_AGAIN',
 ]);
 // SQLSTATE classes: connection, authorization, missing database, resources, shutdown or timeout.
-const UNAVAILABLE_SQLSTATE = /^(08|28|3D|53|57)/;
+// 25P03 is the idle transaction timeout.
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|53|57|25P03)/;
 // pg gives these errors no code.
 const CONNECTION_LOST_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
 /** Drizzle's wrapper quotes the query's parameters, which can be secrets or users' text. */
 export function unwrapQueryError(error: unknown): unknown {

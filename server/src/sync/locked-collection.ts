@@ -1,8 +1,9 @@
-import { and, type Column, eq, getTableColumns, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { type User, users } from '../account/account.tables.js';
 import { editions } from '../catalog/catalog.tables.js';
 import { covers } from '../covers/covers.tables.js';
 import type { Transaction } from '../database/database.js';
+import { isAnyOf } from '../database/is-any-of.js';
 import {
   appliedMutations,
   collectionItems,
@@ -10,11 +11,6 @@ import {
   type ItemState,
   manualBarcode,
 } from './sync.tables.js';
-
-/** Sends `values` as one array parameter, where `inArray` builds one parameter for each. */
-function isAnyOf(column: Column | SQL, values: string[]): SQL {
-  return sql`${column} = ANY(${sql.param(values)})`;
-}
 
 /** Sends `rows` as one JSON parameter, where `values()` builds one parameter for each field. */
 function buildItemInsert(rows: ItemRow[]): SQL {

@@ -4,6 +4,7 @@ import { users } from '../account/account.tables.js';
 import { lockUser } from '../account/users.repository.js';
 import { createUnauthorizedError } from '../auth/sessions.service.js';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { runTransaction } from '../database/run-transaction.js';
 import type { Cursor } from './cursor.js';
 import { LockedCollection } from './locked-collection.js';
 import { collectionItems, type ItemRow } from './sync.tables.js';
@@ -20,7 +21,7 @@ export class SyncRepository {
     userId: string,
     update: (collection: LockedCollection) => Promise<Result>,
   ): Promise<Result> {
-    return this.database.transaction(async (transaction) => {
+    return runTransaction(this.database, async (transaction) => {
       const user = await lockUser(transaction, userId);
       if (!user) throw createUnauthorizedError();
       return update(new LockedCollection(transaction, user));

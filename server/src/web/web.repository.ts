@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { isAnyOf } from '../database/is-any-of.js';
 import { collectionItems, type ItemRow } from '../sync/sync.tables.js';
 import type { ListingEntry } from './listing.js';
 
@@ -46,7 +47,7 @@ export class WebRepository {
       .where(
         and(
           eq(collectionItems.userId, userId),
-          inArray(collectionItems.id, ids),
+          isAnyOf(collectionItems.id, ids),
           isNull(collectionItems.deletedAt),
         ),
       );

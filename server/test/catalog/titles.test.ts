@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { TitlesRepository } from '../../src/catalog/titles.repository.js';
 import { MAX_BATCH_SIZE } from '../../src/domain/limits.js';
 import { clearCatalog, insertEdition, insertTitle } from '../support/catalog-factories.js';
 import { useTestApp } from '../support/test-app.js';
@@ -95,4 +96,11 @@ describe.each([
   test('is refused past the size limit', async () => {
     await requestBatch(Array.from({ length: MAX_BATCH_SIZE + 1 }, () => randomUUID())).expect(400);
   });
+});
+
+test('finds titles among more ids than a statement has parameters', async () => {
+  const { id } = await insertTitle(api.database);
+  const ids = [id, ...Array.from({ length: 70_000 }, () => randomUUID())];
+
+  expect(await api.app.get(TitlesRepository).findByIds(ids)).toMatchObject([{ id }]);
 });
