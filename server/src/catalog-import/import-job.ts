@@ -1,7 +1,8 @@
 import type pg from 'pg';
 import { CellError } from '../csv/csv-errors.js';
 import type { CsvLayout } from '../csv/csv-header.js';
-import { type CsvSource, hasExtraCells, openCsv } from '../csv/csv-reader.js';
+import { hasExtraCells, openCsv } from '../csv/csv-reader.js';
+import type { CsvSource } from '../csv/csv-source.js';
 import type { DateOrder } from '../csv/parse-date.js';
 import { changeCatalog } from './catalog-transaction.js';
 import { DateReader, RowReader } from './row-reader.js';
@@ -50,7 +51,7 @@ export async function runImportJob<Column extends string>(
   source: CsvSource,
   { isDryRun, dateOrder, listener }: ImportOptions,
 ): Promise<ImportSummary> {
-  const { header, records } = openCsv(source, job.layout);
+  const { header, records } = await openCsv(source, job.layout);
   const readIndexes = new Set(header.columnIndexes.values());
   const ignoredNames = header.names.filter((name, index) => name !== '' && !readIndexes.has(index));
   if (ignoredNames.length > 0) listener.onProgress(`ignoring columns: ${ignoredNames.join(', ')}`);

@@ -1,5 +1,5 @@
 import { type Command, Option } from 'commander';
-import { createFileSource } from '../csv/csv-reader.js';
+import { createFileSource } from '../csv/csv-source.js';
 import { DATE_ORDERS, type DateOrder } from '../csv/parse-date.js';
 import { withDatabase } from '../database/with-database.js';
 import { editionsJob } from './import-editions.js';
@@ -44,7 +44,7 @@ function registerJob<Column extends string>(
     .argument('<file>', 'path of the CSV file')
     .option('--dry-run', 'print the report and change nothing')
     .action(async (path: string, { dryRun, dateOrder }: CommandOptions) => {
-      const source = await createFileSource(path);
+      const source = createFileSource(path);
       await withDatabase(async ({ $client: pool }) => {
         const options = { isDryRun: dryRun === true, dateOrder, listener: consoleListener };
         console.log(formatSummary(subject, await runImportJob(pool, job, source, options)));

@@ -6,6 +6,8 @@ import type { ImportReason } from './collection-import.dto.js';
 import type { CollectionColumn } from './collection-layout.js';
 
 const MAX_REPORTED_VALUE_LENGTH = 80;
+/** Above the limit of every field. It bounds the time that one cell takes to parse. */
+const MAX_CELL_LENGTH = 20_000;
 
 /** Cuts `text` to `maxLength` UTF-16 code units, without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
@@ -35,7 +37,8 @@ export class CellReader {
 
   /** Returns the cell with its spaces. PostgreSQL cannot store U+0000, so it is dropped. */
   getText(column: CollectionColumn): string {
-    return unescapeCell(getCell(this.header, this.cells, column)).replaceAll('\0', '');
+    const text = getCell(this.header, this.cells, column).slice(0, MAX_CELL_LENGTH);
+    return unescapeCell(text).replaceAll('\0', '');
   }
 
   read<Value>(column: CollectionColumn, parse: (text: string) => Value): Value | null {

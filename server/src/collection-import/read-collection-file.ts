@@ -1,12 +1,7 @@
 import { CsvFileError } from '../csv/csv-errors.js';
 import type { CsvHeader } from '../csv/csv-header.js';
-import {
-  createBufferSource,
-  type CsvRecord,
-  getCell,
-  hasExtraCells,
-  openCsv,
-} from '../csv/csv-reader.js';
+import { type CsvRecord, getCell, hasExtraCells, openCsv } from '../csv/csv-reader.js';
+import { createBufferSource } from '../csv/csv-source.js';
 import { type DateOrder, detectDateOrder } from '../csv/parse-date.js';
 import { MAX_IMPORT_ROW_COUNT } from '../domain/collection-csv.js';
 import { MAX_TITLE_LENGTH } from '../domain/limits.js';
@@ -16,6 +11,7 @@ import { COLLECTION_LAYOUT, type CollectionColumn } from './collection-layout.js
 import { findSkipReason } from './find-skip-reason.js';
 import { createImportRow, createRowReason } from './import-row.js';
 import { parseCollectionRow, type ParsedRow } from './parse-collection-row.js';
+import type { TimeSlicer } from './time-slicer.js';
 
 export interface CollectionFile {
   hasBarcodeColumn: boolean;
@@ -57,14 +53,19 @@ async function collectRecords(source: AsyncIterable<CsvRecord>): Promise<CsvReco
 export async function readCollectionFile(
   bytes: Buffer,
   statedDateOrder: DateOrder | undefined,
+  slicer: TimeSlicer,
 ): Promise<CollectionFile> {
-  const { header, records: recordStream } = openCsv(createBufferSource(bytes), COLLECTION_LAYOUT);
+  const readChunks = createBufferSource(bytes);
+  const { header, records: recordStream } = await openCsv(
+    () => slicer.iterate(readChunks()),
+    COLLECTION_LAYOUT,
+  );
   const records = await collectRecords(recordStream);
   const dateOrder = statedDateOrder ?? inferDateOrder(header, records);
 
   const parsedRows: ParsedRow[] = [];
   const excludedRows: ImportRow[] = [];
-  for (const record of records) {
+  for await (const record of slicer.iterate(records)) {
     const { line } = record;
     const cells = new CellReader(header, record.cells);
     const title = truncateText(cells.getText('title').trim(), MAX_TITLE_LENGTH) || null;

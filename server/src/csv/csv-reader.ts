@@ -1,17 +1,10 @@
-import { createReadStream } from 'node:fs';
 import { pipeline, Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { CsvError, Parser } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { CsvFileError } from './csv-errors.js';
 import { findHeader, PARSER_OPTIONS, type CsvHeader, type CsvLayout } from './csv-header.js';
-
-export interface CsvSource {
-  /** The start of the file, from which the encoding and the header are read. */
-  sample: Buffer;
-  createStream(): Readable;
-}
+import { type CsvSource, HEADER_SAMPLE_BYTES, readSample } from './csv-source.js';
 
 export interface CsvRecord {
   /** The line on which the record starts, counted from 1. */
@@ -25,30 +18,9 @@ export interface CsvFile<Column extends string> {
   records: AsyncIterable<CsvRecord>;
 }
 
-const SAMPLE_BYTES = 2 * 1024 * 1024;
-const HEADER_SAMPLE_BYTES = 64 * 1024;
-const CHUNK_BYTES = 64 * 1024;
 const MAX_RECORD_BYTES = 1024 * 1024;
 const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'cp1252'];
 const LINE_BREAK = /\r\n|\r|\n/g;
-
-export async function createFileSource(path: string): Promise<CsvSource> {
-  const sample = await buffer(createReadStream(path, { end: SAMPLE_BYTES - 1 }));
-  return { sample, createStream: () => createReadStream(path) };
-}
-
-export function createBufferSource(bytes: Buffer): CsvSource {
-  // Small chunks let a consumer stop at its row limit before the rest is parsed.
-  function* splitChunks(): Generator<Buffer> {
-    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-      yield bytes.subarray(start, start + CHUNK_BYTES);
-    }
-  }
-  return {
-    sample: bytes.subarray(0, SAMPLE_BYTES),
-    createStream: () => Readable.from(splitChunks()),
-  };
-}
 
 function countLines(cells: string[]): number {
   return 1 + (cells.join(' ').match(LINE_BREAK)?.length ?? 0);
@@ -65,7 +37,7 @@ async function* readRecords(
     max_record_size: MAX_RECORD_BYTES,
   });
   // The callback is empty because a failure also destroys the parser, which throws in the loop.
-  pipeline(source.createStream(), iconv.decodeStream(encoding), parser, () => {});
+  pipeline(Readable.from(source()), iconv.decodeStream(encoding), parser, () => {});
 
   let line = 1;
   let recordIndex = 0;
@@ -84,18 +56,19 @@ async function* readRecords(
 }
 
 /** Opens a CSV file as spreadsheets save it. Throws `CsvFileError`, also while it is iterated. */
-export function openCsv<Column extends string>(
+export async function openCsv<Column extends string>(
   source: CsvSource,
   layout: CsvLayout<Column>,
-): CsvFile<Column> {
-  const { encoding, mimeType } = chardet.detect(source.sample, {
+): Promise<CsvFile<Column>> {
+  const sample = await readSample(source);
+  const { encoding, mimeType } = chardet.detect(sample, {
     includeEncodings: ENCODINGS,
-    maxBytes: SAMPLE_BYTES,
+    maxBytes: Math.max(sample.length, 1),
   });
   if (encoding === null) {
     throw new CsvFileError('not_csv', `the file must be CSV text, received ${mimeType}`);
   }
-  const headerText = iconv.decode(source.sample.subarray(0, HEADER_SAMPLE_BYTES), encoding);
+  const headerText = iconv.decode(sample.subarray(0, HEADER_SAMPLE_BYTES), encoding);
   const header = findHeader(headerText, layout);
   return { header, records: readRecords(source, encoding, header) };
 }

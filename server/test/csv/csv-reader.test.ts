@@ -1,6 +1,7 @@
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
-import { createBufferSource, getCell, openCsv } from '../../src/csv/csv-reader.js';
+import { getCell, openCsv } from '../../src/csv/csv-reader.js';
+import { createBufferSource } from '../../src/csv/csv-source.js';
 
 const LAYOUT = {
   aliases: { title: ['title', 'titre'], price: ['price_eur', 'prix'] },
@@ -8,7 +9,7 @@ const LAYOUT = {
 };
 
 async function readRows(content: string | Buffer) {
-  const { header, records } = openCsv(createBufferSource(Buffer.from(content)), LAYOUT);
+  const { header, records } = await openCsv(createBufferSource(Buffer.from(content)), LAYOUT);
   return (await Array.fromAsync(records)).map(({ line, cells }) => ({
     line,
     title: getCell(header, cells, 'title'),
@@ -28,6 +29,17 @@ test.each([
     { line: 2, title: 'Un cœur en hiver, l’été', price: '12,50 €' },
   ]);
 });
+
+test.each(['utf-8', 'windows-1252'])(
+  'reads %s whose first accent follows 3 MB',
+  async (encoding) => {
+    const asciiRows = `${'Heat '.repeat(200)};5\n`.repeat(3000);
+
+    const rows = await readRows(iconv.encode(`Titre;Prix\n${asciiRows}Léon;5\n`, encoding));
+
+    expect(rows.at(-1)?.title).toBe('Léon');
+  },
+);
 
 test.each([
   ['tabs', 'title\tprix\nLéon\t5\n'],

@@ -6,7 +6,7 @@ import {
 } from '../../src/catalog-import/import-job.js';
 import { EditionsRepository } from '../../src/catalog/editions.repository.js';
 import { editions, titles } from '../../src/catalog/catalog.tables.js';
-import { createBufferSource } from '../../src/csv/csv-reader.js';
+import { createBufferSource } from '../../src/csv/csv-source.js';
 import { createDatabase } from '../../src/database/database.js';
 import { createTestDatabase } from './test-database.js';
 
