@@ -11,6 +11,7 @@ import { SessionsRepository } from '../auth/sessions.repository.js';
 import { SignInRepository } from '../auth/sign-in.repository.js';
 import { CoversService } from '../covers/covers.service.js';
 import { logError } from '../http/log-error.js';
+import { ImageCache } from '../images/image-cache.js';
 
 const INTERVAL_MS = minutes(15);
 
@@ -18,12 +19,14 @@ const INTERVAL_MS = minutes(15);
 @Injectable()
 export class HousekeepingService implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly logger = new Logger(HousekeepingService.name);
+  private readonly shutdown = new AbortController();
   private timer?: NodeJS.Timeout;
   private lastRun = Promise.resolve();
 
   constructor(
     private readonly accountService: AccountService,
     private readonly coversService: CoversService,
+    private readonly imageCache: ImageCache,
     private readonly sessionsRepository: SessionsRepository,
     private readonly signInRepository: SignInRepository,
     private readonly rateLimitsRepository: RateLimitsRepository,
@@ -36,6 +39,7 @@ export class HousekeepingService implements OnApplicationBootstrap, BeforeApplic
 
   async beforeApplicationShutdown(): Promise<void> {
     clearInterval(this.timer);
+    this.shutdown.abort();
     await this.lastRun;
   }
 
@@ -48,6 +52,7 @@ export class HousekeepingService implements OnApplicationBootstrap, BeforeApplic
     const results = await Promise.allSettled([
       this.accountService.purgeDeletedAccounts(),
       this.coversService.deleteUnreferencedCovers(),
+      this.imageCache.deleteExpiredImages(this.shutdown.signal),
       this.sessionsRepository.deleteExpired(),
       this.signInRepository.deleteExpired(),
       this.rateLimitsRepository.deleteExpired(),

@@ -1,16 +1,22 @@
 import { hash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { glob, mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Injectable, Logger } from '@nestjs/common';
+import { days } from '@nestjs/throttler';
 import { type Config, InjectConfig } from '../config/config.js';
 
 // TMDB allows six months of caching, and clients keep an image for one more month.
-const MAX_AGE_MS = 120 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = days(120);
+/** A sweep reads the age of every file. */
+const SWEEP_INTERVAL_MS = days(1);
+/** Matches `getPath` and its temporary files, so that a sweep deletes nothing else. */
+const FILE_PATTERN = '??/*-*.webp*';
 
 /** Resized images on disk. Several processes can share the directory. */
 @Injectable()
 export class ImageCache {
   private readonly logger = new Logger(ImageCache.name);
+  private nextSweepTime = 0;
 
   constructor(@InjectConfig() private readonly config: Config) {}
 
@@ -37,6 +43,21 @@ export class ImageCache {
     } catch (error) {
       this.logger.warn(`Cannot write ${path}: ${String(error)}`);
       await rm(temporaryPath, { force: true }).catch(() => undefined);
+    }
+  }
+
+  /** Does nothing within a day of the last sweep, and stops early when `signal` is aborted. */
+  async deleteExpiredImages(signal: AbortSignal): Promise<void> {
+    if (Date.now() < this.nextSweepTime) return;
+    this.nextSweepTime = Date.now() + SWEEP_INTERVAL_MS;
+
+    const directory = this.config.IMAGE_CACHE_DIRECTORY;
+    for await (const name of glob(FILE_PATTERN, { cwd: directory })) {
+      if (signal.aborted) return;
+      const path = join(directory, name);
+      // Another process can delete or rename the file first.
+      const stats = await stat(path).catch(() => null);
+      if (stats && Date.now() - stats.mtimeMs >= MAX_AGE_MS) await rm(path, { force: true });
     }
   }
 

@@ -7,5 +7,6 @@ import { ImagesService } from './images.service.js';
 @Module({
   controllers: [ImagesController],
   providers: [ImagesService, ImagesRepository, ImageCache],
+  exports: [ImageCache],
 })
 export class ImagesModule {}
