@@ -13,6 +13,7 @@ import { CoversModule } from './covers/covers.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HousekeepingModule } from './housekeeping/housekeeping.module.js';
+import { ConnectionDrainer } from './http/connection-drainer.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createLoggerOptions } from './http/logger-options.js';
 import { ValidationPipe } from './http/validation.pipe.js';
@@ -50,6 +51,7 @@ import { WebModule } from './web/web.module.js';
     HousekeepingModule,
   ],
   providers: [
+    ConnectionDrainer,
     { provide: APP_FILTER, useClass: ErrorFilter },
     { provide: APP_GUARD, useClass: ThrottlerGuard },
     { provide: APP_PIPE, useClass: ValidationPipe },

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { useTestApp } from '../support/test-app.js';
 
@@ -46,6 +47,18 @@ test.each([
     'payload_too_large',
   ],
   ['an oversized body', () => postBatch(`"${'a'.repeat(5_000_000)}"`), 413, 'payload_too_large'],
+  [
+    'a compressed push',
+    () =>
+      api.request
+        .post('/sync/push')
+        .type('json')
+        .set('Content-Encoding', 'gzip')
+        .serialize((body) => body)
+        .send(gzipSync('{}')),
+    415,
+    'unsupported_media_type',
+  ],
   [
     'an unknown encoding',
     () => postBatch('{}').set('Content-Encoding', 'lzma'),

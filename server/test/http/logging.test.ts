@@ -11,18 +11,26 @@ import { useTestApp } from '../support/test-app.js';
 
 const api = useTestApp();
 
-test('a request is logged without its headers or query string', async () => {
+async function getRequestLog(url: string) {
   const write = vi.fn<(line: string) => void>();
   const logRequest = pinoHttp(createLoggerOptions(parseConfig({})).pinoHttp as Options, { write });
   const server = createServer((request, response) => {
     logRequest(request, response);
     response.setHeader('Set-Cookie', 'session=secret').end();
   });
+  await supertest(server).get(url).set('Authorization', 'Bearer secret');
+  return write.mock.calls.join('');
+}
 
-  await supertest(server).get('/web?code=secret').set('Authorization', 'Bearer secret');
+test('a request is logged without its headers or query string', async () => {
+  const log = await getRequestLog('/web?code=secret');
 
-  expect(write).toHaveBeenCalledWith(expect.stringContaining('"path":"/web"'));
-  expect(write).not.toHaveBeenCalledWith(expect.stringContaining('secret'));
+  expect(log).toContain('"path":"/web"');
+  expect(log).not.toContain('secret');
+});
+
+test('a request is logged without the id of its sign-in attempt', async () => {
+  expect(await getRequestLog('/auth/code/secret')).toContain('"path":"/auth/code/:id"');
 });
 
 test('a failed query is logged without its parameters', async () => {

@@ -49,3 +49,13 @@ describe('rate limiting with no proxy', () => {
     await api.request.get('/catalog/genres').set('X-Forwarded-For', '192.0.2.2').expect(429);
   });
 });
+
+describe('keep-alive', () => {
+  const api = useTestApp();
+
+  test('outlasts the 60 s for which a proxy reuses a connection', async () => {
+    const response = await api.request.get('/health').set('Connection', 'keep-alive');
+
+    expect(response.get('Keep-Alive')).toBe('timeout=75');
+  });
+});

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabase } from '../../src/database/database.js';
+import { DRAIN_TIMEOUT_MS } from '../../src/http/connection-drainer.js';
 import { runAdminQuery } from '../support/postgres.js';
 import { createTestApp, type TestApp } from '../support/test-app.js';
 
@@ -31,6 +34,23 @@ test('shutdown lets a running request finish', async () => {
 
   expect((await response).status).toBe(200);
   await shutdown;
+});
+
+test('shutdown closes a stalled upload at the drain timeout', async () => {
+  const api = await createTestApp();
+  const server = api.app.getHttpServer();
+  const socket = connect(Number(new URL(api.url).port), '127.0.0.1').resume();
+  socket.write('POST /covers HTTP/1.1\r\nHost: localhost\r\nContent-Length: 1000\r\n\r\nstart');
+  await once(server, 'request');
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+
+  const shutdown = api.close();
+  await vi.waitUntil(() => !server.listening, { timeout: 20_000 });
+  vi.advanceTimersByTime(DRAIN_TIMEOUT_MS);
+
+  await Promise.all([once(socket, 'close'), shutdown]);
+  expect(socket.bytesRead).toBe(0);
 });
 
 test('a request whose connection is terminated gets 503', async () => {

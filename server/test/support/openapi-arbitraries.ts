@@ -13,7 +13,7 @@ const document: OpenAPIObject = JSON.parse(
   readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
 );
 
-const invalidValue = fc.constantFrom<unknown>(
+export const invalidValue = fc.constantFrom<unknown>(
   null,
   true,
   [],
