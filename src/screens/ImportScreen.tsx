@@ -42,7 +42,7 @@ export function ImportScreen({
           />
         );
       case 'preview':
-        return <ImportReview checkedRows={step.rows} onRestart={restart} />;
+        return <ImportReview checkedRows={step.rows} onPickFile={pickFile} onRestart={restart} />;
     }
   }
 

@@ -55,6 +55,7 @@ defineScene('import, from the preview on', { hasSampleCollection: true }, async 
   await page.getByRole('radio', { name: /1984/ }).click();
 
   await page.getByRole('button', { name: t('importFile.filters.rejected') }).click();
+  await capture('preview-rejected');
   await page.route('**/catalog/titles/batch', (route) => route.abort());
   await addButton.click();
   await page.getByText(t('importFile.failures.title')).waitFor();

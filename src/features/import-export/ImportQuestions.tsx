@@ -34,9 +34,9 @@ export function ImportQuestions({
     null,
   );
   const [dateOrder, setDateOrder] = useState<ImportAnswers['dateOrder'] | null>(null);
-  const isComplete =
-    (formatlessRowCount === 0 || fallbackFormat !== null) &&
-    (ambiguousDate === null || dateOrder !== null);
+  const unansweredCount =
+    Number(formatlessRowCount > 0 && fallbackFormat === null) +
+    Number(ambiguousDate !== null && dateOrder === null);
 
   return (
     <>
@@ -85,9 +85,14 @@ export function ImportQuestions({
         )}
       </ScreenScrollView>
       <ActionFooter>
+        {unansweredCount > 0 && (
+          <Text variant="small" color="textSecondary" align="center">
+            {t('importFile.questions.unanswered', { count: unansweredCount })}
+          </Text>
+        )}
         <Button
           label={t('importFile.questions.continue')}
-          isDisabled={!isComplete}
+          isDisabled={unansweredCount > 0}
           onPress={() =>
             onAnswer({
               fallbackFormat: fallbackFormat ?? undefined,

@@ -19,11 +19,16 @@ import { useSaveRows } from './useSaveRows';
 
 interface ImportReviewProps {
   checkedRows: CheckedRow[];
+  onPickFile: () => void;
   onRestart: () => void;
 }
 
 /** The preview, its progress and its result. A failed or cancelled save keeps the choices. */
-export function ImportReview({ checkedRows, onRestart }: ImportReviewProps): ReactElement {
+export function ImportReview({
+  checkedRows,
+  onPickFile,
+  onRestart,
+}: ImportReviewProps): ReactElement {
   const { t } = useTranslation();
   const { runIfWritable } = useWriteGate();
   const choices = useRowChoices(checkedRows);
@@ -61,7 +66,7 @@ export function ImportReview({ checkedRows, onRestart }: ImportReviewProps): Rea
             label={t('importFile.pickAnother')}
             icon={FileUp}
             variant="secondary"
-            onPress={onRestart}
+            onPress={onPickFile}
           />
         )}
       </ActionFooter>

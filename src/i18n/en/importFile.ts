@@ -70,6 +70,8 @@ export const importFile = {
     day_first: 'Day first',
     month_first: 'Month first',
     noDate: 'Leave such dates empty',
+    unanswered_one: '{{count}} question left to answer',
+    unanswered_other: '{{count}} questions left to answer',
     continue: 'See the preview',
   },
   summary_one: 'item to add, from {{rows}}',

@@ -78,6 +78,8 @@ export const importFile: Translation<typeof english> = {
     day_first: 'Jour en premier',
     month_first: 'Mois en premier',
     noDate: 'Laisser ces dates vides',
+    unanswered_one: 'Encore {{count}} question',
+    unanswered_other: 'Encore {{count}} questions',
     continue: 'Voir l’aperçu',
   },
   summary_one: 'disque à ajouter, sur {{rows}}',

@@ -8,7 +8,7 @@ export const MIXED_FILE = [
   'Le Grand Bleu;BR;2000000100029;1988;;;',
   'Metropolis;DVD;2000001200018;1927;12,50;;',
   'Shining;Blu-ray;;1980;;;',
-  'Nosferatu le vampire;BD;3.45938E+12;1922;cadeau;;',
+  'Zodiac;BD;3.45938E+12;2007;cadeau;;',
   'Vacances à Quiberon;DVD;;2009;;;',
   'Vacances à Quiberon;DVD;;2009;;;',
   'Oppenheimer;4K;;2023;;;Wishlist',
