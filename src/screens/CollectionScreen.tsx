@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Panes } from '../components/Panes';
 import { Screen } from '../components/Screen';
@@ -9,6 +10,7 @@ import { useFind } from '../features/collection/useFind';
 import { useListedItem, useListingQuery } from '../features/collection/useListing';
 import { useItem } from '../features/collection/useItem';
 import { EditionDetail } from '../features/edition-detail/EditionDetail';
+import { useEditItemSheet } from '../features/edition-detail/useEditItemSheet';
 import type { CollectionRoutes } from '../navigation/routes';
 import { useLayout } from '../responsive/layout';
 
@@ -20,19 +22,27 @@ export function CollectionScreen({
   const find = useFind(route.params?.findRequestedAt);
   const query = useListingQuery(find.text);
   const [openedItemId, setOpenedItemId] = useState<string | null>(null);
-  const openedItem = useItem(openedItemId).data;
+  const { data: openedItem, isPlaceholderData } = useItem(openedItemId);
   const firstItem = useListedItem(query, 0);
-  const paneItem = hasTwoPanes ? (openedItem ?? firstItem) : undefined;
+  const selectedItem = openedItem ?? firstItem;
+  const paneItem = hasTwoPanes ? selectedItem : undefined;
+  const editSheet = useEditItemSheet(selectedItem);
   // The pane keeps its item when an edit or a sync moves another one to the first position.
-  if (paneItem && openedItemId === null) setOpenedItemId(paneItem.id);
+  const isOpenedItemGone = openedItem === null && !isPlaceholderData;
+  if (paneItem && isOpenedItemGone && paneItem.id !== openedItemId) setOpenedItemId(paneItem.id);
 
   function openItem(itemId: string): void {
+    Keyboard.dismiss();
     setOpenedItemId(itemId);
     if (!hasTwoPanes) navigation.navigate('EditionDetail', { itemId });
   }
 
   return (
-    <Panes detail={paneItem && <EditionDetail key={paneItem.id} item={paneItem} />}>
+    <Panes
+      detail={
+        paneItem && <EditionDetail key={paneItem.id} item={paneItem} onEdit={editSheet.open} />
+      }
+    >
       <Screen>
         <CollectionBrowser
           query={query}
@@ -42,6 +52,7 @@ export function CollectionScreen({
         />
         <AdBanner placement="collection" />
       </Screen>
+      {editSheet.element}
     </Panes>
   );
 }

@@ -8,6 +8,7 @@ import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useItem } from '../features/collection/useItem';
 import { EditionDetail } from '../features/edition-detail/EditionDetail';
+import { useEditItemSheet } from '../features/edition-detail/useEditItemSheet';
 import type { DetailRoutes } from '../navigation/routes';
 
 export function EditionDetailScreen({
@@ -16,6 +17,7 @@ export function EditionDetailScreen({
 }: NativeStackScreenProps<DetailRoutes, 'EditionDetail'>): ReactElement {
   const { t } = useTranslation();
   const { data: item, isError, refetch } = useItem(route.params.itemId);
+  const editSheet = useEditItemSheet(item);
   const isFocused = useIsFocused();
 
   // The item was deleted here, in another tab or on another device.
@@ -23,7 +25,19 @@ export function EditionDetailScreen({
     if (item === null && isFocused) navigation.goBack();
   }, [item, isFocused, navigation]);
 
-  if (item) return <EditionDetail key={item.id} item={item} onBack={navigation.goBack} />;
+  if (item) {
+    return (
+      <>
+        <EditionDetail
+          key={item.id}
+          item={item}
+          onEdit={editSheet.open}
+          onBack={navigation.goBack}
+        />
+        {editSheet.element}
+      </>
+    );
+  }
   return (
     <Screen>
       {isError && (

@@ -24,11 +24,12 @@ const COVER_WIDTH = { phone: 152, tablet: 190 };
 
 interface EditionDetailProps {
   item: OwnedItem;
+  onEdit: () => void;
   /** Absent in the tablet's detail pane. */
   onBack?: () => void;
 }
 
-export function EditionDetail({ item, onBack }: EditionDetailProps): ReactElement {
+export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatPrice, formatDate } = useFormatters();
@@ -46,7 +47,7 @@ export function EditionDetail({ item, onBack }: EditionDetailProps): ReactElemen
       title={edition.title}
       coverUri={coverUri}
       onBack={onBack}
-      actions={<ItemActions item={item} />}
+      actions={<ItemActions item={item} onEdit={onEdit} />}
     >
       <View style={styles.hero}>
         <View style={styles.cover}>

@@ -7,17 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import type { OwnedItem } from '../../database/collectionItem';
 import { usePremiumGate } from '../billing/usePremiumGate';
-import { EditItemSheet } from '../item-form/EditItemSheet';
 import { useWriteGate } from '../offline/WriteGate';
 import { DeleteItemSheet } from './DeleteItemSheet';
 import { useQuickEdit } from './useQuickEdit';
 
-export function ItemActions({ item }: { item: OwnedItem }): ReactElement {
+interface ItemActionsProps {
+  item: OwnedItem;
+  onEdit: () => void;
+}
+
+export function ItemActions({ item, onEdit }: ItemActionsProps): ReactElement {
   const { t } = useTranslation();
   const { isLocked, runIfUnlocked } = usePremiumGate('favorites');
   const { runIfWritable } = useWriteGate();
   const saveFields = useQuickEdit(item.id);
-  const [openSheet, setOpenSheet] = useState<'edit' | 'delete' | null>(null);
+  const [isDeleting, setIsDeleting] = useState(false);
   const isFavorite = !isLocked && item.favorite;
   return (
     <>
@@ -30,20 +34,14 @@ export function ItemActions({ item }: { item: OwnedItem }): ReactElement {
         isLocked={isLocked}
         onPress={() => runIfUnlocked(() => saveFields({ favorite: !item.favorite }))}
       />
-      <IconButton
-        icon={Pencil}
-        label={t('common.edit')}
-        variant="translucent"
-        onPress={() => runIfWritable(() => setOpenSheet('edit'))}
-      />
+      <IconButton icon={Pencil} label={t('common.edit')} variant="translucent" onPress={onEdit} />
       <IconButton
         icon={Trash}
         label={t('common.delete')}
         variant="translucent"
-        onPress={() => runIfWritable(() => setOpenSheet('delete'))}
+        onPress={() => runIfWritable(() => setIsDeleting(true))}
       />
-      {openSheet === 'edit' && <EditItemSheet item={item} onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'delete' && <DeleteItemSheet item={item} onClose={() => setOpenSheet(null)} />}
+      {isDeleting && <DeleteItemSheet item={item} onClose={() => setIsDeleting(false)} />}
     </>
   );
 }
