@@ -7,7 +7,7 @@ import { useTileHeight } from './CoverTile';
 
 interface GridScroll {
   scrollToItem: (itemIndex: number) => void;
-  /** For a FlashList of row indexes that has `key={columnCount}`. */
+  /** For a FlashList of row indexes whose `key` changes with `columnCount`. */
   listProps: Partial<FlashListProps<number>> & { ref: RefObject<FlashListRef<number> | null> };
 }
 

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildEdition } from '../support/factories';
 import { editions } from '../support/fixtures';
-import { renderApp, TABLET_WINDOW } from '../support/renderApp';
+import { renderApp, resizeWindow, TABLET_WINDOW } from '../support/renderApp';
 import { getTileTitles, renderCollection } from '../support/renderCollection';
 
 const EDITIONS = [editions.duneBluray, editions.alienBluray, editions.shiningDvd];
@@ -116,4 +117,26 @@ test('a wide tablet shows the opened item beside the grid', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Dune' })).toBeOnTheScreen();
   expect(getTileTitles()).toHaveLength(3);
+});
+
+test('a rotation that removes the pane keeps the open Edit Form', async () => {
+  const { user } = await renderCollection(EDITIONS, { windowSize: TABLET_WINDOW });
+  await user.press(await screen.findByRole('button', { name: 'Edit' }));
+  await user.paste(await screen.findByLabelText('Notes'), 'Gift');
+
+  await resizeWindow({ width: TABLET_WINDOW.height, height: TABLET_WINDOW.width });
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Gift');
+});
+
+test('the A–Z index follows a finger that drifts onto the grid', async () => {
+  await renderCollection(Array.from({ length: 24 }, () => buildEdition()));
+  const index = screen.getByRole('slider');
+  await fireEvent(index, 'layout', { nativeEvent: { layout: { width: 28, height: 540 } } });
+  await fireEvent(index, 'responderGrant', { nativeEvent: { locationY: 30, pageY: 230 } });
+
+  // Android reports `locationY` in the cover under the finger.
+  await fireEvent(index, 'responderMove', { nativeEvent: { locationY: 5, pageY: 270 } });
+
+  expect(index).toHaveAccessibilityValue({ text: 'C' });
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, View } from 'react-native';
 
@@ -27,6 +27,7 @@ export function AlphabetIndex({ isReversed, onSelect }: AlphabetIndexProps): Rea
   const [size, handleLayout] = useMeasuredSize();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
+  const trackPageY = useRef(0);
   const initials = isReversed ? [...INITIALS].reverse() : INITIALS;
   const letterHeight = size.height / initials.length;
   const labelStep = letterHeight >= LETTER_HEIGHT ? 1 : 2;
@@ -39,8 +40,14 @@ export function AlphabetIndex({ isReversed, onSelect }: AlphabetIndexProps): Rea
     onSelect(initials[index] ?? '#');
   }
 
-  function handleTouch(event: GestureResponderEvent): void {
-    selectIndex(Math.floor(event.nativeEvent.locationY / letterHeight));
+  // During a drag, Android measures `locationY` in whichever view the finger has drifted onto.
+  function followTouch({ nativeEvent }: GestureResponderEvent): void {
+    selectIndex(Math.floor((nativeEvent.pageY - trackPageY.current) / letterHeight));
+  }
+
+  function startDrag(event: GestureResponderEvent): void {
+    trackPageY.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    followTouch(event);
     setIsDragging(true);
   }
 
@@ -61,8 +68,8 @@ export function AlphabetIndex({ isReversed, onSelect }: AlphabetIndexProps): Rea
         onLayout={handleLayout}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={handleTouch}
-        onResponderMove={handleTouch}
+        onResponderGrant={startDrag}
+        onResponderMove={followTouch}
         onResponderRelease={() => setIsDragging(false)}
         onResponderTerminate={() => setIsDragging(false)}
         style={styles.track}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { CoverGridSkeleton } from '../../components/CoverTile';
 import { ErrorState } from '../../components/ErrorState';
@@ -61,9 +61,9 @@ export function CollectionBrowser({
         <ScreenHeader title={t('common.tabs.collection')} />
       )}
       {counts && find.text === '' && <BackupReminder itemCount={counts.totalCount} />}
-      <View onLayout={handleLayout} style={styles.body}>
+      <KeyboardAvoidingView behavior="padding" onLayout={handleLayout} style={styles.body}>
         {renderBody()}
-      </View>
+      </KeyboardAvoidingView>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { hashKey } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 
 import { CoverTileRow } from '../../components/CoverTile';
@@ -44,7 +45,8 @@ export function ItemGrid({
     () => Array.from({ length: rowCount }, (_, index) => index),
     [rowCount],
   );
-  const { listProps, scrollToItem } = useGridScroll(grid, rowCount, query);
+  // By value: a purchase swaps the filters for an equal object, and must not move the grid.
+  const { listProps, scrollToItem } = useGridScroll(grid, rowCount, hashKey([query]));
 
   function scrollToInitial(initial: string): void {
     findInitialOffset(database, query, initial).then(scrollToItem, (error: unknown) =>
@@ -73,8 +75,9 @@ export function ItemGrid({
   return (
     <>
       <FlashList
-        // A rotation changes what each row holds, so the list starts again at the same item.
-        key={columnCount}
+        // The list starts again at the same item when a rotation changes what each row holds, and
+        // when `refreshControl` comes or goes, which on Android replaces the native scroll view.
+        key={`${columnCount}-${refreshControl !== undefined}`}
         {...listProps}
         data={rowIndexes}
         renderItem={renderRow}
