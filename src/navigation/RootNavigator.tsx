@@ -26,12 +26,16 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator(): ReactElement {
+  // On iOS the native stack decides the status bar's style, and a StatusBar element has no effect.
+  const statusBarStyle = useScheme() === 'dark' ? 'light' : 'dark';
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <WriteGateProvider>
         {/* These screens slide up but are pushed, not presented: iOS would hide toasts behind a
             presented screen, and cannot present one while a sheet is closing. */}
-        <Root.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_bottom' }}>
+        <Root.Navigator
+          screenOptions={{ headerShown: false, animation: 'slide_from_bottom', statusBarStyle }}
+        >
           <Root.Screen name="Tabs" component={TabNavigator} />
           <Root.Screen name="Paywall" component={PaywallScreen} />
           <Root.Screen name="ManualEntry" component={ManualEntryScreen} />

@@ -50,7 +50,7 @@ export function SearchStack(): ReactElement {
 export function ScanStack(): ReactElement {
   return (
     <Scan.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Scan.Screen name="Scan" component={ScanScreen} />
+      <Scan.Screen name="Scan" component={ScanScreen} options={{ statusBarStyle: 'light' }} />
       <Scan.Screen name="EditionDetail" component={EditionDetailScreen} />
       <Scan.Screen name="TitleDetail" component={TitleDetailScreen} />
     </Scan.Navigator>

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 
 import { createI18n, resolveLanguage } from '../../i18n/createI18n';
 import type { Preferences } from '../../state/preferences';
@@ -24,10 +24,7 @@ export function Presentation({
   const i18n = useMemo(() => createI18n(resolvedLanguage), [resolvedLanguage]);
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeProvider scheme={scheme}>
-        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-        {children}
-      </ThemeProvider>
+      <ThemeProvider scheme={scheme}>{children}</ThemeProvider>
     </I18nextProvider>
   );
 }
