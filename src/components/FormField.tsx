@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { AlertText } from './AlertText';
 import { Text } from './Text';
 
 interface FormFieldProps {
@@ -18,11 +19,7 @@ export function FormField({ label, error, children, style }: FormFieldProps): Re
         {label}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" variant="small" color="error">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <AlertText>{error}</AlertText>}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../theme/metrics';
+import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 
 /** The root of a screen. Inside the tabs, the insets leave out the edge that the tab bar covers. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -25,14 +26,10 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
-}: ScrollViewProps): ReactElement {
+}: FieldScrollViewProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      contentContainerStyle={[styles.column, contentContainerStyle]}
-    />
+    <FieldScrollView {...props} contentContainerStyle={[styles.column, contentContainerStyle]} />
   );
 }
 

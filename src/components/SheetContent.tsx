@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GUTTER } from '../theme/metrics';
+import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -46,10 +47,10 @@ export function SheetContent({
   return (
     <>
       {isHeaderFixed && headerRow}
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+      <FieldScrollView style={styles.body}>
         {!isHeaderFixed && headerRow}
         <View style={styles.content}>{children}</View>
-      </ScrollView>
+      </FieldScrollView>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </>
   );

@@ -5,7 +5,7 @@ import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, type TextVariant, textVariants } from '../theme/typography';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { AlertText } from '../../components/AlertText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
 import type { PremiumFeature } from '../../services/adSlot';
 import type { Offer, Plan } from '../../services/billing';
 import { queryKeys } from '../../state/queryKeys';
@@ -52,14 +52,13 @@ export function Paywall({ feature, onClose }: PaywallProps): ReactElement {
   const footer = isForSale ? (
     <>
       {checkout.failure && (
-        <Text
-          role="alert"
+        <AlertText
           variant="label"
           color={checkout.failure === 'cancelled' ? 'text' : 'error'}
           align="center"
         >
           {t(`paywall.failures.${checkout.failure}`)}
-        </Text>
+        </AlertText>
       )}
       {selectedOffer && (
         <PurchaseFooter

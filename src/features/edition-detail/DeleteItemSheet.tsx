@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertText } from '../../components/AlertText';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Text } from '../../components/Text';
 import type { OwnedItem } from '../../database/collectionItem';
 import { deleteItem } from '../../database/itemEdits';
 import { useShowToast } from '../../state/hooks';
@@ -38,11 +38,7 @@ export function DeleteItemSheet({ item, onClose }: DeleteItemSheetProps): ReactE
       onConfirm={() => deletion.mutate()}
       onCancel={onClose}
     >
-      {deletion.isError && (
-        <Text role="alert" color="error">
-          {t('common.saveFailed')}
-        </Text>
-      )}
+      {deletion.isError && <AlertText>{t('common.saveFailed')}</AlertText>}
     </ConfirmSheet>
   );
 }
