@@ -24,6 +24,11 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
       database.subscribe(async () => {
         // Invalidation alone lets a first fetch that began before the write finish with old rows.
         await queryClient.cancelQueries({ queryKey: LOCAL_QUERY_KEY });
+        // A result that no screen shows would reappear, out of date, until it had been read again.
+        queryClient.removeQueries({
+          queryKey: LOCAL_QUERY_KEY,
+          predicate: (query) => query.getObserversCount() === 0,
+        });
         await queryClient.invalidateQueries({ queryKey: LOCAL_QUERY_KEY });
       }),
     [database, queryClient],

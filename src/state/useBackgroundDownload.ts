@@ -7,12 +7,17 @@ import type { Runtime } from './runtime';
 import { useRuntime } from './RuntimeProvider';
 
 const RETRY_DELAY_MS = 60_000;
+/**
+ * A download first reads the whole collection, and SQLite runs one statement at a time. The delay
+ * lets the owned check and the grid read first, and lets a burst of writes share one download.
+ */
+const WRITE_DEBOUNCE_MS = 1000;
 
 export type CreateDownload = (context: Runtime & { signal: AbortSignal }) => () => Promise<void>;
 
 /**
  * Keeps a cache up to date while the device is online. The download runs on launch, on reconnect,
- * on return to the app, after every database write and a minute after a failure, never twice at
+ * on return to the app, shortly after a database write and a minute after a failure, never twice at
  * once. It must write nothing when the cache is complete, or its own write would start it again.
  */
 export function useBackgroundDownload(
@@ -30,13 +35,18 @@ export function useBackgroundDownload(
     const runDownload = createDownload({ ...runtime, signal });
     let isRunning = false;
     let isRequested = false;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function scheduleDownload(delayMs: number): void {
+      clearTimeout(timer);
+      timer = setTimeout(requestDownload, delayMs);
+    }
 
     async function requestDownload(): Promise<void> {
       isRequested = true;
       if (isRunning) return;
       isRunning = true;
-      clearTimeout(retryTimer);
+      clearTimeout(timer);
       try {
         while (isRequested && !signal.aborted) {
           isRequested = false;
@@ -44,7 +54,7 @@ export function useBackgroundDownload(
         }
       } catch (error) {
         if (signal.aborted) return;
-        retryTimer = setTimeout(requestDownload, RETRY_DELAY_MS);
+        scheduleDownload(RETRY_DELAY_MS);
         if (error instanceof NetworkError || error instanceof ApiError) return;
         runtime.services.crashReporter.reportError(error, operation);
       } finally {
@@ -53,13 +63,13 @@ export function useBackgroundDownload(
     }
 
     void requestDownload();
-    const unsubscribe = runtime.database.subscribe(requestDownload);
+    const unsubscribe = runtime.database.subscribe(() => scheduleDownload(WRITE_DEBOUNCE_MS));
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void requestDownload();
     });
     return () => {
       controller.abort();
-      clearTimeout(retryTimer);
+      clearTimeout(timer);
       unsubscribe();
       appStateSubscription.remove();
     };
