@@ -152,6 +152,17 @@ describe('two edits of one item', () => {
     expect(await phone.getConflicts()).toEqual([conflict]);
   });
 
+  test('keep the conflict when a pending item has the edition of the winning edit', async () => {
+    const { phone, tablet, id } = await createDevicePairWithItem(server);
+    await phone.edit(id, { notes: 'moved', edition: server.editions[1] });
+    await phone.add(server.editions[0], await phone.storePhoto(Buffer.from('refused photo')));
+    await runWithClockOffset(1000, () => tablet.edit(id, { notes: 'later' }));
+
+    await syncInOrder(tablet, phone);
+
+    expect(await phone.getConflicts()).toMatchObject([{ losingItem: { notes: 'moved' } }]);
+  });
+
   test('drop the conflict when the user deletes the item', async () => {
     const { phone, id } = await createLostEdit();
 

@@ -51,10 +51,10 @@ function getConflict(
 /** A conflict is obsolete when its item has the same values, or when the user deleted the item. */
 function findObsoleteConflicts(
   conflicts: Conflict[],
-  savedItems: OwnedItem[],
+  currentItems: OwnedItem[],
   { localItems, outcomes, resentItemIds }: ReconcileInput,
 ): Conflict[] {
-  const itemsById = new Map([...localItems, ...savedItems].map((item) => [item.id, item]));
+  const itemsById = new Map(currentItems.map((item) => [item.id, item]));
   const deletedHereIds = new Set(
     localItems
       .filter((item) => item.deletedAt !== null && outcomes.has(item.mutationId))
@@ -105,8 +105,11 @@ export function reconcileItems(input: ReconcileInput): Reconciliation {
     savedItems.push(item);
   }
 
+  // A removed row can hold the very values that lost, so it must not be compared with them.
+  const removedIds = new Set(removedItemIds);
+  const currentItems = [...localItems.filter((item) => !removedIds.has(item.id)), ...savedItems];
   const allConflicts = [...input.conflicts, ...addedConflicts];
-  const removedConflictIds = findObsoleteConflicts(allConflicts, savedItems, input).map(
+  const removedConflictIds = findObsoleteConflicts(allConflicts, currentItems, input).map(
     (conflict) => conflict.id,
   );
   return { savedItems, removedItemIds, deferredItems, addedConflicts, removedConflictIds };
