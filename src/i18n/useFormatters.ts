@@ -17,7 +17,13 @@ function parseDate(date: string): Date {
   return date.includes('T') ? new Date(date) : parseCalendarDate(date);
 }
 
-function createFormatters(locale: string): Formatters {
+/** French writes the first day of a month as an ordinal, which Intl does not. */
+function formatDay(format: Intl.DateTimeFormat, date: string, locale: string): string {
+  const text = format.format(parseDate(date));
+  return locale === 'fr-FR' ? text.replace(/^1(?=\s)/, '1er') : text;
+}
+
+export function createFormatters(locale: string): Formatters {
   const price = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });
   const number = new Intl.NumberFormat(locale);
   const longDate = new Intl.DateTimeFormat(locale, {
@@ -34,8 +40,8 @@ function createFormatters(locale: string): Formatters {
     locale,
     formatPrice: (cents) => price.format(cents / 100),
     formatNumber: (value) => number.format(value),
-    formatDate: (date) => longDate.format(parseDate(date)),
-    formatShortDate: (date) => shortDate.format(parseDate(date)),
+    formatDate: (date) => formatDay(longDate, date, locale),
+    formatShortDate: (date) => formatDay(shortDate, date, locale),
   };
 }
 

@@ -53,7 +53,7 @@ test('a double tap buys once', async () => {
 });
 
 test.each([
-  ['cancelled', /^Purchase cancelled/],
+  ['cancelled', /^Purchase canceled/],
   ['refused', /^The payment was refused/],
   ['unavailable', /^The store is unavailable/],
   ['unreachable', /^The store is unavailable/],

@@ -81,7 +81,7 @@ describe('the live camera', () => {
   test('the torch button turns the torch on', async () => {
     const { press, services } = await renderScan();
 
-    await press('Turn on the torch');
+    await press('Turn on the flashlight');
 
     expect(services.camera.viewProps?.isTorchOn).toBe(true);
   });

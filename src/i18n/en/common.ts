@@ -58,7 +58,7 @@ export const common = {
   },
   recovery: {
     title: 'Something went wrong',
-    message: 'Your collection is still on this device. Restart the app to carry on.',
+    message: 'Your collection is still on this device. Restart the app to continue.',
     restart: 'Restart',
   },
 };

@@ -50,7 +50,7 @@ export const paywall = {
     message: 'Check your connection, then try again.',
   },
   failures: {
-    cancelled: 'Purchase cancelled. You were not charged.',
+    cancelled: 'Purchase canceled. You were not charged.',
     refused: 'The payment was refused. Check your payment method.',
     unavailable: 'The store is unavailable right now. Try again later.',
     nothingToRestore:

@@ -19,6 +19,7 @@ export const stats = {
   addedByMonth: 'Added by month',
   monthCount_one: '{{month}}: {{count}} item',
   monthCount_other: '{{month}}: {{count}} items',
+  recentItems: 'Recently added',
   locked: {
     genres: 'Which genres fill your shelf',
     months: 'How it grew over the last 12 months',

@@ -7,11 +7,11 @@ export const ads: Translation<typeof english> = {
   action: 'Découvrir',
   headlines: {
     noAds: 'Votre étagère, sans pub',
-    offline: 'Ajoutez même sans réseau',
+    offline: 'Cataloguez sans réseau',
     stats: 'Votre étagère en chiffres',
-    prices: 'Connaissez le juste prix',
+    prices: 'Achetez au juste prix',
     filters: 'Filtrez par format et année',
-    favorites: 'Marquez vos favoris',
+    favorites: 'Retrouvez vos favoris',
     web: 'Votre étagère sur le web',
   },
 };

@@ -19,14 +19,14 @@ export const collection: Translation<typeof english> = {
     search: 'Rechercher',
   },
   noFindMatch: {
-    title: 'Rien de tel sur votre étagère',
+    title: 'Introuvable sur votre étagère',
     message:
       'Aucun titre ne contient «\u00a0{{text}}\u00a0». Vérifiez l’orthographe ou essayez un seul mot.',
     searchCatalog: 'Chercher dans le catalogue',
   },
   noFilterMatch: {
-    title: 'Aucun titre pour ces filtres',
-    message: 'Retirez-en un, ou revenez à toute votre étagère.',
+    title: 'Aucun disque ne correspond',
+    message: 'Retirez un filtre ou affichez toute votre étagère.',
     clear: 'Effacer les filtres',
   },
   sort: {

@@ -52,10 +52,10 @@ export const common: Translation<typeof english> = {
   readOnly: {
     title: 'Vous êtes hors ligne',
     message:
-      'Vous pouvez toujours parcourir votre étagère et vérifier un code-barres. Pour ajouter ou modifier, il faut une connexion ou le mode hors ligne de Premium.',
+      'Vous pouvez toujours parcourir votre étagère et vérifier un code-barres. Pour ajouter ou modifier, il faut une connexion ou le mode hors ligne, inclus dans Premium.',
     offlineModeOffMessage:
       'Vous pouvez toujours parcourir votre étagère et vérifier un code-barres. Activez le mode hors ligne pour ajouter et modifier sans connexion.',
-    getPremium: 'Obtenir le mode hors ligne',
+    getPremium: 'Débloquer le mode hors ligne',
     turnOn: 'Activer le mode hors ligne',
     dismiss: 'Plus tard',
   },

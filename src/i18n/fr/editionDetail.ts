@@ -12,7 +12,7 @@ export const editionDetail: Translation<typeof english> = {
   barcode: 'Code-barres',
   publisher: 'Éditeur',
   region: 'Zone',
-  released: 'Sortie',
+  released: 'Sortie du disque',
   added: 'Ajouté le',
   contents: 'Dans ce boîtier',
   deleteTitle: 'Supprimer «\u00a0{{title}}\u00a0»\u00a0?',
@@ -20,5 +20,5 @@ export const editionDetail: Translation<typeof english> = {
     'Ce disque sera retiré de votre collection, avec ses notes, son prix et sa photo.',
   deleteMessage_other:
     'Les {{count}} exemplaires seront retirés de votre collection, avec leurs notes, leur prix et leur photo.',
-  deleted: '«\u00a0{{title}}\u00a0» supprimé',
+  deleted: 'Supprimé\u00a0: {{title}}',
 };

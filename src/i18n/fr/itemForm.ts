@@ -16,7 +16,8 @@ export const itemForm: Translation<typeof english> = {
   notes: 'Notes',
   notesPlaceholder: 'Steelbook, cadeau, étagère…',
   watched: 'Déjà vu',
-  customEdition: 'Cette édition n’est pas au catalogue. Elle sera enregistrée comme la vôtre.',
+  customEdition:
+    'Cette édition n’est pas au catalogue. Elle sera ajoutée à vos éditions personnelles.',
   photo: {
     label: 'Votre jaquette',
     add: 'Ajouter',
@@ -30,7 +31,7 @@ export const itemForm: Translation<typeof english> = {
   },
   errors: {
     format: 'Choisissez un format.',
-    price: 'Saisissez un prix jusqu’à 9999,99, par exemple 12,50.',
+    price: 'Saisissez un prix comme 12,50 (9\u00a0999,99 au plus).',
     quantity: 'Saisissez un nombre de 1 à {{max}}.',
     notes: 'Les notes sont limitées à {{max}} caractères. Retirez-en {{excess}}.',
   },
@@ -41,7 +42,7 @@ export const itemForm: Translation<typeof english> = {
   quantityLimit: 'Vous avez déjà {{quantity}} exemplaires, et le maximum est de {{max}}.',
   claim: 'C’est mon exemplaire',
   mergeNote:
-    'Augmenter la quantité ajoute ces exemplaires à l’autre fiche, et supprime celle-ci avec ses notes, son prix et sa photo.',
+    'Si vous augmentez la quantité, ces exemplaires rejoignent l’autre fiche et celle-ci est supprimée, avec ses notes, son prix et sa photo.',
   discard: {
     title: 'Abandonner vos modifications\u00a0?',
     message: 'Votre saisie ne sera pas enregistrée.',
@@ -49,9 +50,9 @@ export const itemForm: Translation<typeof english> = {
     cancel: 'Continuer la saisie',
   },
   saved: {
-    added: '{{title}} ajouté',
-    increased: '{{title}}\u00a0: ×{{quantity}} désormais',
-    claimed: '{{title}} relié à cette édition',
+    added: 'Ajouté\u00a0: {{title}}',
+    increased: '{{title}}\u00a0: {{quantity}} exemplaires',
+    claimed: 'Édition mise à jour\u00a0: {{title}}',
   },
   changesSaved: 'Modifications enregistrées',
 };

@@ -4,10 +4,10 @@ import type { Translation } from '../translation';
 export const manualEntry: Translation<typeof english> = {
   heading: 'Saisie manuelle',
   unknownBarcode: 'Ce code-barres n’est pas au catalogue',
-  unknownBarcodeMessage: 'Saisissez le titre pour voir si vous l’avez.',
+  unknownBarcodeMessage: 'Saisissez le titre pour voir si vous l’avez déjà.',
   searchCatalog: 'Chercher dans le catalogue',
   title: 'Titre',
-  titlePlaceholder: 'Tel qu’écrit sur le boîtier',
+  titlePlaceholder: 'Comme sur le boîtier',
   barcode: 'Code-barres',
   year: 'Année du film',
   yourCopy: 'Votre exemplaire',

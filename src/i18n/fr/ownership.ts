@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const ownership: Translation<typeof english> = {
   same_edition: 'Déjà dans votre collection',
   same_format: 'Déjà dans votre collection',
-  other_format: 'Déjà possédé dans un autre format',
+  other_format: 'Vous l’avez dans un autre format',
   partially_owned: {
     movie: 'Vous avez {{ownedCount}} de ces {{partCount}} films',
     tv: 'Vous avez {{ownedCount}} de ces {{partCount}} saisons',

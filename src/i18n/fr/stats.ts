@@ -14,7 +14,7 @@ export const stats: Translation<typeof english> = {
   coverage_one: '{{covered}} sur {{total}} disque',
   coverage_other: '{{covered}} sur {{total}} disques',
   noPurchasePrice: 'Aucun prix saisi',
-  pricesPending: 'Prix pas encore chargés',
+  pricesPending: 'Prix en attente',
   genres: 'Genres',
   otherGenres: 'Autres',
   percent: '{{percent}}\u00a0%',
@@ -22,9 +22,10 @@ export const stats: Translation<typeof english> = {
   addedByMonth: 'Ajouts par mois',
   monthCount_one: '{{month}}\u00a0: {{count}} disque',
   monthCount_other: '{{month}}\u00a0: {{count}} disques',
+  recentItems: 'Derniers ajouts',
   locked: {
-    genres: 'Les genres qui remplissent votre étagère',
-    months: 'Son évolution sur les 12 derniers mois',
+    genres: 'Ceux qui dominent votre étagère',
+    months: 'Votre rythme sur les 12 derniers mois',
     action: 'Débloquer toutes les stats',
   },
 };

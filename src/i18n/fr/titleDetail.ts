@@ -2,16 +2,16 @@ import type { titleDetail as english } from '../en/titleDetail';
 import type { Translation } from '../translation';
 
 export const titleDetail: Translation<typeof english> = {
-  runtimeMinutes: '{{minutes}} min',
-  runtimeHours: '{{hours}} h {{minutes}}',
+  runtimeMinutes: '{{minutes}}\u00a0min',
+  runtimeHours: '{{hours}}\u00a0h\u00a0{{minutes}}',
   seasonCount_one: '{{count}} saison',
   seasonCount_other: '{{count}} saisons',
-  more: 'Plus',
-  less: 'Moins',
+  more: 'Lire la suite',
+  less: 'Réduire',
   editionCount_one: '{{count}} édition',
   editionCount_other: '{{count}} éditions',
   boxSets: 'En coffret',
-  ownEditions: 'Vos propres éditions',
+  ownEditions: 'Vos éditions personnelles',
   ownedSummary: 'Sur votre étagère\u00a0: {{formats}}',
   standardEdition: 'Standard',
   add: 'Ajouter',
@@ -20,7 +20,7 @@ export const titleDetail: Translation<typeof english> = {
   showMore_one: 'Voir {{count}} autre édition',
   showMore_other: 'Voir {{count}} autres éditions',
   otherEdition: {
-    title: 'Mon édition n’y est pas',
+    title: 'Je ne trouve pas mon édition',
     message: 'Ajoutez-la avec l’affiche de ce titre.',
   },
   firstEdition: {
@@ -34,13 +34,13 @@ export const titleDetail: Translation<typeof english> = {
   },
   cast: 'Distribution',
   attribution: 'Informations sur les films et séries\u00a0: TMDB.',
-  storedCopy: 'Copie enregistrée sur cet appareil.',
+  storedCopy: 'Fiche enregistrée sur cet appareil.',
   offline: {
-    title: 'Cette fiche demande une connexion',
+    title: 'Cette fiche nécessite une connexion',
     message: 'Elle s’ouvrira dès votre retour en ligne.',
   },
   notFound: {
-    title: 'Ce titre a quitté le catalogue',
+    title: 'Ce titre n’est plus au catalogue',
     message: 'Vos exemplaires restent sur votre étagère.',
   },
 };

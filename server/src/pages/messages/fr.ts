@@ -68,11 +68,11 @@ export const fr: typeof en = {
   },
   refusal: {
     freeHeading: 'L’accès web fait partie de Premium',
-    expiredHeading: 'Votre Premium a pris fin',
+    expiredHeading: 'Votre abonnement a pris fin',
     explanation:
       'Votre collection est intacte et reste synchronisée avec l’application. Pour la voir ici\u00a0:',
     openApp: 'Ouvrez Cinérayon sur votre téléphone ou tablette',
-    choosePlan: 'Choisissez une offre dans Réglages',
+    choosePlan: 'Choisissez une formule dans les Réglages',
     retry: 'Vérifier à nouveau',
   },
   collection: {
@@ -104,7 +104,7 @@ export const fr: typeof en = {
   item: {
     owned: (quantity) => `Possédé ×${quantity}`,
     favorite: 'Favori',
-    watched: 'Vu',
+    watched: 'Déjà vu',
     notes: 'Notes',
     purchasePrice: 'Prix payé',
     purchaseDate: 'Acheté le',
