@@ -6,7 +6,7 @@ import { Skeleton } from '../../src/components/Skeleton';
 import { AdCreative } from '../../src/features/ads/AdCreative';
 import type { AdSlot, AdSlotProps } from '../../src/services/adSlot';
 
-export const AD_STATES = ['loaded', 'slow', 'failed'] as const;
+export const AD_STATES = ['loaded', 'slow', 'unresponsive', 'failed'] as const;
 export type AdState = (typeof AD_STATES)[number];
 
 const SLOW_LOAD_MS = 4000;

@@ -19,6 +19,7 @@ export const BILLING_OUTCOMES = [
   'refused',
   'unavailable',
   'unreachable',
+  'unresponsive',
 ] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
@@ -52,19 +53,21 @@ export function buildEntitlement(preset: EntitlementPreset, plan: Plan = 'monthl
   };
 }
 
-/** `getOutcome` decides how the next call ends: `unreachable` rejects every method. */
+/** `getOutcome` decides how the next call ends: `unreachable` rejects, `unresponsive` never settles. */
 export function createFakeBilling(
   storage: KeyValueStorage,
   getOutcome: () => BillingOutcome,
 ): FakeBilling {
-  function getReachableOutcome(): Exclude<BillingOutcome, 'unreachable'> {
+  async function waitForOutcome(): Promise<
+    Exclude<BillingOutcome, 'unreachable' | 'unresponsive'>
+  > {
     const outcome = getOutcome();
     if (outcome === 'unreachable') throw new Error('The fake billing service is unreachable');
-    return outcome;
+    return outcome === 'unresponsive' ? new Promise(() => {}) : outcome;
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    getReachableOutcome();
+    await waitForOutcome();
     const json = await storage.getItem(STORAGE_KEY);
     return json === null ? FREE_ENTITLEMENT : applyExpiry(JSON.parse(json), Date.now());
   }
@@ -80,11 +83,11 @@ export function createFakeBilling(
     setEntitlement,
     restore: getEntitlement,
     async getOffers() {
-      getReachableOutcome();
+      await waitForOutcome();
       return OFFERS;
     },
     async purchase(plan) {
-      const status = getReachableOutcome();
+      const status = await waitForOutcome();
       if (status !== 'purchased') return { status };
       const isFirstPurchase = (await getEntitlement()).plan === 'none';
       const subscriptionState = isFirstPurchase ? 'trial' : 'active';

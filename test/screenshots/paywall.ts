@@ -1,3 +1,4 @@
+import { openSettings } from '../support/browser/appAccount';
 import { defineScene } from '../support/browser/scenes';
 
 async function openPaywall({ page, t }) {
@@ -43,4 +44,43 @@ defineScene('after expiry', { entitlement: 'expired' }, async (scene) => {
 
 defineScene('failed ad', { adState: 'failed', hasSampleCollection: true }, async ({ capture }) => {
   await capture('house-ad');
+});
+
+defineScene(
+  'slow ad',
+  { adState: 'unresponsive', hasSampleCollection: true },
+  async ({ capture }) => {
+    await capture('ad-loading');
+  },
+);
+
+defineScene('offers loading', {}, async (scene) => {
+  const { page, t, capture, callControl } = scene;
+  await page.getByRole('complementary', { name: t('ads.label') }).waitFor();
+  await callControl('updateSettings', { billingOutcome: 'unresponsive' });
+  await openPaywall(scene);
+  await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+  await capture('offers-loading');
+});
+
+defineScene('purchase in progress', {}, async (scene) => {
+  const { page, t, capture, callControl } = scene;
+  await openSettings(scene);
+  await page.getByRole('button', { name: t('settings.web.label') }).click();
+  await page.getByRole('radio', { name: t('paywall.plans.lifetime.name') }).click();
+  await callControl('updateSettings', { billingOutcome: 'unresponsive' });
+  await page.getByRole('button', { name: t('paywall.plans.lifetime.action') }).click();
+  await capture('purchasing');
+});
+
+defineScene('already premium', {}, async (scene) => {
+  const { page, t, capture, callControl } = scene;
+  for (const state of ['trial', 'active', 'grace', 'lifetime'] as const) {
+    await callControl('setEntitlement', state);
+    await openSettings(scene);
+    const plan = state === 'lifetime' ? state : 'monthly';
+    await page.getByRole('button', { name: t(`settings.plan.${plan}`) }).click();
+    await page.getByText(t('paywall.premiumHeadline')).waitFor();
+    await capture(`premium-${state}`);
+  }
 });

@@ -6,12 +6,13 @@ import { PHONE_VIEWPORT, test, type OpenAppOptions } from './fixtures';
 import type { PreviewApp } from './previewApp';
 import { waitUntilSettled } from './waitUntilSettled';
 
-/** The status bar and home indicator of a typical device of each size. */
+/** The status bar, notch and home indicator of a typical device of each size. */
 const INSETS_BY_SIZE = {
   '360x640': { top: 24, bottom: 0 },
   '390x844': { top: 47, bottom: 34 },
   '820x1180': { top: 24, bottom: 20 },
   '1180x820': { top: 24, bottom: 20 },
+  '844x390': { left: 47, right: 47, bottom: 21 },
 };
 
 function readList(variableName: string, defaults: string[]): string[] {
