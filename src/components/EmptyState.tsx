@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useLayout } from '../responsive/layout';
 import { createStyles } from '../theme/createStyles';
 import { COVER_ASPECT_RATIO, radii } from '../theme/metrics';
 import { Icon, type IconGlyph } from './Icon';
@@ -13,7 +14,7 @@ interface EmptyStateProps {
   icon: IconGlyph;
   title: string;
   message?: string;
-  /** Buttons, stacked under the message. */
+  /** Buttons, stacked. */
   children?: ReactNode;
 }
 
@@ -21,28 +22,36 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const hasIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const { isTablet, isLandscape } = useLayout();
+  // A phone on its side has no height for buttons under the text.
+  const isRow = isLandscape && !isTablet && Boolean(children);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {hasIllustration ? (
-        <View style={styles.illustration}>
-          <View style={[styles.discCase, styles.leftCase]} />
-          <View style={[styles.discCase, styles.rightCase]} />
-          <View style={styles.discCase}>
-            <Icon glyph={icon} size={44} color="accent" />
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isRow && styles.row]}
+    >
+      <View style={[styles.column, styles.summary, isRow && styles.half]}>
+        {hasIllustration ? (
+          <View style={styles.illustration}>
+            <View style={[styles.discCase, styles.leftCase]} />
+            <View style={[styles.discCase, styles.rightCase]} />
+            <View style={styles.discCase}>
+              <Icon glyph={icon} size={44} color="accent" />
+            </View>
           </View>
-        </View>
-      ) : (
-        <Icon glyph={icon} size={40} color="accent" />
-      )}
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      {message !== undefined && (
-        <Text color="textSecondary" align="center" style={styles.message}>
-          {message}
+        ) : (
+          <Icon glyph={icon} size={40} color="accent" />
+        )}
+        <Text role="heading" variant="title" align="center">
+          {title}
         </Text>
-      )}
-      <View style={styles.actions}>{children}</View>
+        {message !== undefined && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.column, styles.actions, isRow && styles.half]}>{children}</View>
     </ScrollView>
   );
 }
@@ -52,7 +61,8 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
+    rowGap: 22,
+    columnGap: 32,
     paddingHorizontal: 32,
     paddingVertical: 16,
   },
@@ -81,6 +91,9 @@ const useStyles = createStyles((colors) => ({
     opacity: 0.7,
     transform: [{ rotate: '12deg' }],
   },
-  message: { maxWidth: 360 },
-  actions: { width: '100%', maxWidth: 360, gap: 10, marginTop: 14 },
+  row: { flexDirection: 'row' },
+  column: { width: '100%', maxWidth: 360 },
+  half: { flex: 1 },
+  summary: { alignItems: 'center', gap: 8 },
+  actions: { gap: 10 },
 }));

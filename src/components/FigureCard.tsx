@@ -41,7 +41,7 @@ export function FigureRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: 10 },
   column: { flex: 1 },
   card: { flexGrow: 1, gap: 2 },
 });

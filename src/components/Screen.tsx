@@ -22,26 +22,36 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A scrolling column with the gutter, centered on a wide window. */
+interface ScreenScrollViewProps extends FieldScrollViewProps {
+  isFullWidth?: boolean;
+}
+
+/** A scrolling column with the gutter, centered on a wide window unless `isFullWidth` is set. */
 export function ScreenScrollView({
+  isFullWidth,
   contentContainerStyle,
   ...props
-}: FieldScrollViewProps): ReactElement {
+}: ScreenScrollViewProps): ReactElement {
   const styles = useStyles();
   return (
-    <FieldScrollView {...props} contentContainerStyle={[styles.column, contentContainerStyle]} />
+    <FieldScrollView
+      {...props}
+      contentContainerStyle={[
+        styles.column,
+        !isFullWidth && styles.centered,
+        contentContainerStyle,
+      ]}
+    />
   );
 }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
     gap: 20,
     paddingHorizontal: GUTTER,
     paddingTop: 4,
     paddingBottom: 24,
   },
+  centered: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 }));

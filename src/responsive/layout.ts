@@ -5,6 +5,7 @@ const TWO_PANE_MIN_WIDTH = 900;
 
 export interface Layout {
   isTablet: boolean;
+  isLandscape: boolean;
   hasRail: boolean;
   hasTwoPanes: boolean;
 }
@@ -12,9 +13,11 @@ export interface Layout {
 /** The window decides, not the device model, so that split view gets the phone layout. */
 export function getLayout(width: number, height: number): Layout {
   const isTablet = Math.min(width, height) >= TABLET_MIN_SHORTEST_SIDE;
+  const isLandscape = width > height;
   return {
     isTablet,
-    hasRail: isTablet || width > height,
+    isLandscape,
+    hasRail: isTablet || isLandscape,
     hasTwoPanes: isTablet && width >= TWO_PANE_MIN_WIDTH,
   };
 }

@@ -24,7 +24,10 @@ export function CollectionScreen({
   const [openedItemId, setOpenedItemId] = useState<string | null>(null);
   const { data: openedItem, isPlaceholderData } = useItem(openedItemId);
   const firstItem = useListedItem(query, 0);
-  const selectedItem = openedItem ?? firstItem;
+  const [findTextAtOpen, setFindTextAtOpen] = useState('');
+  // A new find shows its first match until the user opens another item.
+  const isNewFind = find.text !== '' && find.text !== findTextAtOpen;
+  const selectedItem = isNewFind ? (firstItem ?? openedItem) : (openedItem ?? firstItem);
   const paneItem = hasTwoPanes ? selectedItem : undefined;
   const editSheet = useEditItemSheet(selectedItem);
   // The pane keeps its item when an edit or a sync moves another one to the first position.
@@ -34,6 +37,7 @@ export function CollectionScreen({
   function openItem(itemId: string): void {
     Keyboard.dismiss();
     setOpenedItemId(itemId);
+    setFindTextAtOpen(find.text);
     if (!hasTwoPanes) navigation.navigate('EditionDetail', { itemId });
   }
 

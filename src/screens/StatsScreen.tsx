@@ -44,7 +44,7 @@ export function StatsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('common.tabs.stats')} isCentered />
+      <ScreenHeader title={t('common.tabs.stats')} />
       {renderBody()}
     </Screen>
   );

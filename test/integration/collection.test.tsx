@@ -140,3 +140,11 @@ test('the A–Z index follows a finger that drifts onto the grid', async () => {
 
   expect(index).toHaveAccessibilityValue({ text: 'C' });
 });
+
+test('a find on a wide tablet shows its first match beside the grid', async () => {
+  const { user } = await renderCollection(EDITIONS, { windowSize: TABLET_WINDOW });
+
+  await user.paste(screen.getByRole('searchbox', { name: 'Find on my shelf' }), 'dune');
+
+  expect(await screen.findByRole('heading', { name: 'Dune' })).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../responsive/layout';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER } from '../../theme/metrics';
 import { CoverWall } from './CoverWall';
@@ -19,7 +20,7 @@ interface PaywallLayoutProps {
   children: ReactNode;
 }
 
-/** The covers take the height that the text and the offers leave. */
+/** The covers take the space that the text and the offers leave: above them, or beside them in landscape. */
 export function PaywallLayout({
   headline,
   footer,
@@ -29,13 +30,27 @@ export function PaywallLayout({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
   return (
     <View style={styles.page}>
+      {isLandscape && <CoverWall fadedEdge="right" style={styles.sideWall} />}
       <View style={[styles.close, { top: insets.top + 8, right: insets.right + GUTTER }]}>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 4 }]}>
-        <CoverWall minHeight={insets.top + MIN_WALL_HEIGHT} />
+      <ScrollView
+        style={isLandscape ? styles.sidePane : styles.fullPane}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + 4 },
+          isLandscape && { paddingTop: insets.top + GUTTER, paddingRight: insets.right },
+        ]}
+      >
+        {!isLandscape && (
+          <CoverWall
+            fadedEdge="bottom"
+            style={[styles.topWall, { minHeight: insets.top + MIN_WALL_HEIGHT }]}
+          />
+        )}
         <View style={styles.column}>
           <View style={styles.heading}>
             <Text variant="caption" color="accent">
@@ -54,9 +69,13 @@ export function PaywallLayout({
 }
 
 const useStyles = createStyles((colors) => ({
-  page: { flex: 1, backgroundColor: colors.background },
+  page: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   close: { position: 'absolute', zIndex: 1 },
-  content: { flexGrow: 1 },
+  topWall: { flexGrow: 1 },
+  sideWall: { flex: 1 },
+  fullPane: { flex: 1 },
+  sidePane: { flexGrow: 0, width: 580, maxWidth: '75%' },
+  content: { flexGrow: 1, justifyContent: 'center' },
   column: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: 16, paddingHorizontal: GUTTER },
   heading: { gap: 6 },
   footer: { gap: 8 },

@@ -44,11 +44,10 @@ export function ScanLayout({
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscape } = useLayout();
   const { width, height } = useWindowDimensions();
   const [screenSize, measureScreen] = useMeasuredSize();
   const [sheetSize, measureSheet] = useMeasuredSize();
-  const isLandscape = width > height;
   const paneWidth =
     Math.min(SIDE_PANE_WIDTH[isTablet ? 'tablet' : 'phone'], width * MAX_SIDE_PANE_SHARE) + right;
   const sheetTop = (screenSize?.height ?? height) - bottom - (sheetSize?.height ?? 0);

@@ -6,15 +6,16 @@ import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useLayout } from '../../responsive/layout';
 import { useMeasuredSize } from '../../responsive/useMeasuredSize';
 import { useColors } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
 import type { MonthCount } from './loadStats';
 
-const BAR_CHART_HEIGHT = 120;
-
+const PLOT_HEIGHT = { phone: 120, tablet: 188 };
 const COUNT_LABEL_HEIGHT = 18;
-const BAR_GAP = 8;
+/** A bar's share of its month's width. */
+const BAR_WIDTH_RATIO = 0.7;
 /** A month with no item keeps a stub of this share of the tallest bar. */
 const MIN_BAR_RATIO = 0.035;
 
@@ -23,6 +24,7 @@ export function MonthChart({ months }: { months: MonthCount[] }): ReactElement {
   const colors = useColors();
   const { locale } = useFormatters();
   const [{ width }, handleLayout] = useMeasuredSize();
+  const plotHeight = useLayout().isTablet ? PLOT_HEIGHT.tablet : PLOT_HEIGHT.phone;
   const monthNames = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric' });
   const maxCount = Math.max(1, ...months.map((month) => month.itemCount));
   const bars = months.map(({ itemCount }, index) => ({
@@ -48,15 +50,15 @@ export function MonthChart({ months }: { months: MonthCount[] }): ReactElement {
       onLayout={handleLayout}
       style={styles.chart}
     >
-      <View style={styles.plot}>
-        <Svg width={width} height={BAR_CHART_HEIGHT} pointerEvents="none" style={styles.svg}>
+      <View style={[styles.plot, { height: plotHeight }]}>
+        <Svg width={width} height={plotHeight} pointerEvents="none" style={styles.svg}>
           <VictoryBar
             standalone={false}
             width={width}
-            height={BAR_CHART_HEIGHT}
+            height={plotHeight}
             padding={{ top: COUNT_LABEL_HEIGHT }}
             domain={{ x: [0, months.length], y: [0, 1] }}
-            barWidth={width / months.length - BAR_GAP}
+            barWidth={(width / months.length) * BAR_WIDTH_RATIO}
             cornerRadius={{ top: 3 }}
             data={bars}
             style={{
@@ -92,7 +94,7 @@ export function MonthChart({ months }: { months: MonthCount[] }): ReactElement {
 const styles = StyleSheet.create({
   chart: { gap: 4 },
   // The drawing is out of the flow, so that its measured width never holds the card open.
-  plot: { height: BAR_CHART_HEIGHT, overflow: 'hidden' },
+  plot: { overflow: 'hidden' },
   svg: { position: 'absolute' },
   axis: { flexDirection: 'row' },
   initial: { flex: 1 },
