@@ -1,5 +1,5 @@
 import { openSettings } from '../support/browser/appAccount';
-import { defineScene } from '../support/browser/scenes';
+import { defineScene, disableTimeouts } from '../support/browser/scenes';
 
 async function openPaywall({ page, t }) {
   await page
@@ -25,6 +25,7 @@ defineScene('offers', {}, async (scene) => {
     await capture(`purchase-${billingOutcome}`);
   }
 
+  await disableTimeouts(page);
   await callControl('updateSettings', { billingOutcome: 'purchased' });
   await page.getByRole('button', { name: t('paywall.startTrial') }).click();
   await page.getByText(t('paywall.purchased')).waitFor();

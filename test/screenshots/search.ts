@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { defineScene } from '../support/browser/scenes';
+import { defineScene, disableTimeouts } from '../support/browser/scenes';
 
 const SEARCH_ROUTE = '**/catalog/search*';
 
@@ -101,6 +101,7 @@ defineScene('filters', { entitlement: 'active' }, async ({ page, t, capture }) =
 
 defineScene('failures', {}, async ({ page, t, capture, setIsOnline }) => {
   const field = await openSearch(page, t('common.tabs.search'));
+  await disableTimeouts(page);
   await page.route(SEARCH_ROUTE, () => {});
   await field.fill('alien');
   await page.getByRole('progressbar', { name: t('search.searching') }).waitFor();

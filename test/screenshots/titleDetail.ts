@@ -1,4 +1,4 @@
-import { defineScene, type Scene } from '../support/browser/scenes';
+import { defineScene, disableTimeouts, type Scene } from '../support/browser/scenes';
 import { buildEdition, buildTitle } from '../support/factories';
 
 const TITLE_ROUTE = '**/catalog/titles/*-*';
@@ -66,6 +66,7 @@ defineScene('titles', { hasSampleCollection: true }, async (scene) => {
 
 defineScene('failures', {}, async (scene) => {
   const { page, t, capture, setIsOnline } = scene;
+  await disableTimeouts(page);
   await page.route(TITLE_ROUTE, () => {});
   await openTitle(scene, 'zodiac', /^Zodiac/);
   await capture('loading');

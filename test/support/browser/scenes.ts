@@ -15,6 +15,8 @@ const INSETS_BY_SIZE = {
   '844x390': { left: 47, right: 47, bottom: 21 },
 };
 
+const MIN_TIMEOUT_MS = 3000;
+
 function readList(variableName: string, defaults: string[]): string[] {
   return process.env[variableName]?.split(',') ?? defaults;
 }
@@ -41,6 +43,15 @@ async function captureVariants(page: Page, pathPrefix: string) {
   await page.setViewportSize(initialViewport);
   await session.detach();
   await waitUntilSettled(page);
+}
+
+/** Keeps a request pending or a toast shown for all the variants, by ignoring new long timers. */
+export function disableTimeouts(page: Page) {
+  return page.evaluate((minTimeoutMs) => {
+    const { setTimeout } = window;
+    window.setTimeout = (handler, delayMs, ...args) =>
+      delayMs >= minTimeoutMs ? 0 : setTimeout(handler, delayMs, ...args);
+  }, MIN_TIMEOUT_MS);
 }
 
 export interface Scene extends PreviewApp {
