@@ -8,6 +8,8 @@ import { COVER_ASPECT_RATIO, radii } from '../theme/metrics';
 import { fonts } from '../theme/typography';
 
 const MIN_WIDTH_FOR_TITLE = 64;
+/** A longer word would break in the middle at the regular size. */
+const MAX_REGULAR_WORD_LENGTH = 11;
 const FADE_DURATION_MS = 150;
 
 interface CoverProps {
@@ -42,7 +44,8 @@ export function Cover({ title, uri, width, children }: CoverProps): ReactElement
 }
 
 function CoverFallback({ title, width }: { title: string; width: number }): ReactElement {
-  const fontSize = Math.round(width * 0.125);
+  const longestWordLength = Math.max(...title.split(/[\s-]/).map((word) => word.length));
+  const fontSize = Math.round(width * (longestWordLength > MAX_REGULAR_WORD_LENGTH ? 0.1 : 0.125));
   return (
     <View
       aria-hidden

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Text } from './Text';
 
+/** A longer figure would wrap in half of a small phone's width. */
+const MAX_LARGE_VALUE_LENGTH = 10;
+
 interface FigureCardProps {
   label: string;
   /** Null when there is no figure, in which case `note` says why. */
@@ -21,7 +24,7 @@ export function FigureCard({ label, value, note }: FigureCardProps): ReactElemen
         </Text>
         <Text
           aria-hidden={value === null}
-          variant="title"
+          variant={(value ?? '').length > MAX_LARGE_VALUE_LENGTH ? 'heading' : 'title'}
           color={value === null ? 'textSecondary' : 'text'}
         >
           {value ?? '–'}

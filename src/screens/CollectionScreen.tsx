@@ -25,14 +25,15 @@ export function CollectionScreen({
   const { data: openedItem, isPlaceholderData } = useItem(openedItemId);
   const firstItem = useListedItem(query, 0);
   const [findTextAtOpen, setFindTextAtOpen] = useState('');
-  // A new find shows its first match until the user opens another item.
-  const isNewFind = find.text !== '' && find.text !== findTextAtOpen;
-  const selectedItem = isNewFind ? (firstItem ?? openedItem) : (openedItem ?? firstItem);
+  const selectedItem = openedItem ?? firstItem;
   const paneItem = hasTwoPanes ? selectedItem : undefined;
   const editSheet = useEditItemSheet(selectedItem);
   // The pane keeps its item when an edit or a sync moves another one to the first position.
   const isOpenedItemGone = openedItem === null && !isPlaceholderData;
-  if (paneItem && isOpenedItemGone && paneItem.id !== openedItemId) setOpenedItemId(paneItem.id);
+  // A new find shows its first match, until the user opens or edits an item.
+  const isNewFind = find.text !== '' && find.text !== findTextAtOpen && !editSheet.element;
+  const showsFirstItem = hasTwoPanes && (isOpenedItemGone || isNewFind);
+  if (showsFirstItem && firstItem && firstItem.id !== openedItemId) setOpenedItemId(firstItem.id);
 
   function openItem(itemId: string): void {
     Keyboard.dismiss();

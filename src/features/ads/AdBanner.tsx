@@ -49,6 +49,7 @@ export function AdBanner({ placement }: Pick<AdSlotProps, 'placement'>): ReactEl
       style={[
         styles.banner,
         { marginBottom: -insets.bottom, paddingBottom: insets.bottom + PADDING },
+        { marginRight: -insets.right, paddingRight: insets.right },
         isKeyboardVisible && styles.hidden,
       ]}
     >

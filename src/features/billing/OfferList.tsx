@@ -9,7 +9,6 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/useFormatters';
-import { joinDetails } from '../../lib/text';
 import type { Entitlement, Offer, Plan } from '../../services/billing';
 import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/metrics';
@@ -37,13 +36,9 @@ export function OfferList({
 
   function describeOffer(offer: Offer): string {
     const trialDays = getTrialDays(offer, entitlement);
-    const benefits = joinDetails([
-      trialDays > 0 && t('paywall.trialDays', { count: trialDays }),
-      offer.plan === 'yearly' &&
-        savingPercent > 0 &&
-        t('paywall.saving', { percent: savingPercent }),
-    ]);
-    return benefits || t(`paywall.plans.${offer.plan}.billing`);
+    return trialDays > 0
+      ? t('paywall.trialDays', { count: trialDays })
+      : t(`paywall.plans.${offer.plan}.billing`);
   }
 
   return (
@@ -64,7 +59,16 @@ export function OfferList({
               color={isSelected ? 'accent' : 'textSecondary'}
             />
             <View style={styles.labels}>
-              <Text variant="bodyStrong">{t(`paywall.plans.${offer.plan}.name`)}</Text>
+              <View style={styles.name}>
+                <Text variant="bodyStrong">{t(`paywall.plans.${offer.plan}.name`)}</Text>
+                {offer.plan === 'yearly' && savingPercent > 0 && (
+                  <View style={styles.saving}>
+                    <Text variant="smallStrong" color="onAccent">
+                      {t('paywall.saving', { percent: savingPercent })}
+                    </Text>
+                  </View>
+                )}
+              </View>
               <Text variant="small" color="textSecondary">
                 {describeOffer(offer)}
               </Text>
@@ -107,5 +111,7 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   labels: { flex: 1 },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  saving: { paddingHorizontal: 7, borderRadius: radii.pill, backgroundColor: colors.accentFill },
   price: { maxWidth: '45%' },
 }));

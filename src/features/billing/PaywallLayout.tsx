@@ -1,17 +1,19 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../responsive/layout';
 import { createStyles } from '../../theme/createStyles';
-import { GUTTER } from '../../theme/metrics';
+import { GUTTER, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { CoverWall } from './CoverWall';
 
 const MIN_WALL_HEIGHT = 60;
+/** In a shorter window, it would push the purchase button out of view. */
+const MIN_HEIGHT_FOR_LARGE_HEADLINE = 700;
 
 interface PaywallLayoutProps {
   headline: string;
@@ -31,6 +33,7 @@ export function PaywallLayout({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
+  const hasLargeHeadline = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_HEADLINE;
   return (
     <View style={styles.page}>
       {isLandscape && <CoverWall fadedEdge="right" style={styles.sideWall} />}
@@ -42,7 +45,10 @@ export function PaywallLayout({
         contentContainerStyle={[
           styles.content,
           { paddingBottom: insets.bottom + 4 },
-          isLandscape && { paddingTop: insets.top + GUTTER, paddingRight: insets.right },
+          isLandscape && {
+            paddingTop: insets.top + GUTTER,
+            paddingRight: insets.right + MIN_TOUCH_SIZE,
+          },
         ]}
       >
         {!isLandscape && (
@@ -56,7 +62,7 @@ export function PaywallLayout({
             <Text variant="caption" color="accent">
               {t('paywall.product')}
             </Text>
-            <Text role="heading" variant="largeTitle">
+            <Text role="heading" variant={hasLargeHeadline ? 'largeTitle' : 'title'}>
               {headline}
             </Text>
           </View>
@@ -74,7 +80,7 @@ const useStyles = createStyles((colors) => ({
   topWall: { flexGrow: 1 },
   sideWall: { flex: 1 },
   fullPane: { flex: 1 },
-  sidePane: { flexGrow: 0, width: 580, maxWidth: '75%' },
+  sidePane: { flexGrow: 0, width: 600, maxWidth: '75%' },
   content: { flexGrow: 1, justifyContent: 'center' },
   column: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: 16, paddingHorizontal: GUTTER },
   heading: { gap: 6 },

@@ -64,8 +64,8 @@ export function ItemTile({
                 <Star
                   aria-hidden
                   size={11}
-                  color={palettes.dark.warning}
-                  fill={palettes.dark.warning}
+                  color={palettes.dark.favorite}
+                  fill={palettes.dark.favorite}
                 />
               </View>
             )}

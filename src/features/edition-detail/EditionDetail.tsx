@@ -33,7 +33,8 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatPrice, formatDate } = useFormatters();
-  const { isTablet } = useLayout();
+  const { isTablet, hasRail } = useLayout();
+  const isCoverBesideTitle = hasRail && onBack !== undefined;
   const { edition, purchasePriceCents, purchaseDate } = item;
   // The grid's size is already cached, so the cover also shows with no connection.
   const coverUri = useCoverUri(
@@ -49,7 +50,7 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
       onBack={onBack}
       actions={<ItemActions item={item} onEdit={onEdit} />}
     >
-      <View style={styles.hero}>
+      <View style={[styles.hero, isCoverBesideTitle && styles.wideHero]}>
         <View style={styles.cover}>
           <Cover
             title={edition.title}
@@ -57,32 +58,39 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
             width={isTablet ? COVER_WIDTH.tablet : COVER_WIDTH.phone}
           />
         </View>
-        <Text role="heading" variant="title" align="center">
-          {edition.title}
-        </Text>
-        {edition.editionName !== null && edition.editionName !== edition.title && (
-          <Text color="textSecondary" align="center">
-            {edition.editionName}
-          </Text>
-        )}
-        <View style={styles.summary}>
-          {edition.includedFormats.map((format) => (
-            <FormatBadge key={format} format={format} />
-          ))}
-          <Text variant="caption" color="textSecondary">
-            {joinDetails([edition.year, t('collection.ownedCount', { quantity: item.quantity })])}
-          </Text>
+        <View style={[styles.details, isCoverBesideTitle && styles.wideDetails]}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="title" align="center">
+              {edition.title}
+            </Text>
+            {edition.editionName !== null && edition.editionName !== edition.title && (
+              <Text color="textSecondary" align="center">
+                {edition.editionName}
+              </Text>
+            )}
+            <View style={styles.summary}>
+              {edition.includedFormats.map((format) => (
+                <FormatBadge key={format} format={format} />
+              ))}
+              <Text variant="caption" color="textSecondary">
+                {joinDetails([
+                  edition.year,
+                  t('collection.ownedCount', { quantity: item.quantity }),
+                ])}
+              </Text>
+            </View>
+          </View>
+          <ItemSyncStatus item={item} />
+          <FigureRow>
+            <FigureCard
+              label={t('editionDetail.paid')}
+              value={purchasePriceCents === null ? null : formatPrice(purchasePriceCents)}
+              note={purchaseDate === null ? missingPriceNote : formatDate(purchaseDate)}
+            />
+            <RecommendedPriceCard edition={edition} />
+          </FigureRow>
         </View>
       </View>
-      <ItemSyncStatus item={item} />
-      <FigureRow>
-        <FigureCard
-          label={t('editionDetail.paid')}
-          value={purchasePriceCents === null ? null : formatPrice(purchasePriceCents)}
-          note={purchaseDate === null ? missingPriceNote : formatDate(purchaseDate)}
-        />
-        <RecommendedPriceCard edition={edition} />
-      </FigureRow>
       <ItemFacts item={item} />
       {edition.includedTitles.length > 0 && (
         <View style={styles.section}>
@@ -94,8 +102,16 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
 }
 
 const useStyles = createStyles((colors) => ({
-  hero: { alignItems: 'center', gap: 2, paddingBottom: 4 },
-  cover: { marginBottom: 12, borderRadius: radii.cover, boxShadow: `0 12px 32px ${colors.shadow}` },
+  hero: { gap: 14 },
+  wideHero: { flexDirection: 'row', gap: 20 },
+  details: { gap: 12 },
+  wideDetails: { flex: 1, alignSelf: 'flex-end' },
+  titles: { alignItems: 'center', gap: 2, paddingBottom: 4 },
+  cover: {
+    alignSelf: 'center',
+    borderRadius: radii.cover,
+    boxShadow: `0 12px 32px ${colors.shadow}`,
+  },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -29,7 +29,7 @@ export function ItemActions({ item, onEdit }: ItemActionsProps): ReactElement {
         icon={Star}
         label={t(isFavorite ? 'editionDetail.removeFavorite' : 'editionDetail.addFavorite')}
         variant="translucent"
-        color={isFavorite ? 'warning' : 'text'}
+        color={isFavorite ? 'favorite' : 'text'}
         isFilled={isFavorite}
         isLocked={isLocked}
         onPress={() => runIfUnlocked(() => saveFields({ favorite: !item.favorite }))}
