@@ -6,7 +6,7 @@ import { groupBy } from '../../lib/arrays';
 import { checkOwnership } from '../ownership/checkOwnership';
 import { hasSameContent } from '../ownership/contentParts';
 import type { Ownership } from '../ownership/getOwnershipStatus';
-import { type DraftRow, getCaseKey, identifiesEdition } from './draftRows';
+import { type DraftRow, getCaseKey, hasExportedId, identifiesEdition } from './draftRows';
 import { type BatchOptions, mapInBatches } from './mapInBatches';
 
 export interface OwnedMatch {
@@ -66,20 +66,28 @@ export async function loadSameItemFinder(
   };
 }
 
+/** A row with a barcode can be an item that an earlier file, with no barcodes, added. */
+function canBeSameDisc(row: DraftRow, { edition }: OwnedItem): boolean {
+  const hasNoBarcode = edition.source === 'manual' && edition.ean === null;
+  return !identifiesEdition(row) || (hasNoBarcode && !hasExportedId(row));
+}
+
 function findSimilarMatch(
   row: DraftRow & { edition: Edition },
   { status, items, possibleItems }: Ownership,
 ): OwnedMatch | null {
   const [item] = items;
   if (item === undefined) return null;
-  const isIdentified = identifiesEdition(row);
   if (status === 'same_edition') return { kind: 'certain', item };
-  if (status === 'same_format') return { kind: isIdentified ? 'other_edition' : 'likely', item };
+  if (status === 'same_format') {
+    const likelyItem = items.find((candidate) => canBeSameDisc(row, candidate));
+    return likelyItem ? { kind: 'likely', item: likelyItem } : { kind: 'other_edition', item };
+  }
 
   const uncertainItems = status === 'possible_match' ? items : possibleItems;
   const caseKey = getCaseKey(row.edition);
   const namesake = uncertainItems.find(({ edition }) => getCaseKey(edition) === caseKey);
-  if (namesake && !isIdentified) return { kind: 'likely', item: namesake };
+  if (namesake && canBeSameDisc(row, namesake)) return { kind: 'likely', item: namesake };
 
   const possibleItem = uncertainItems.find(({ edition }) =>
     edition.includedFormats.includes(row.edition.format),

@@ -67,11 +67,14 @@ export function linkCandidate(
   return { source, candidates, edition: buildDraftEdition(line, linkedEdition, posterUrl) };
 }
 
+export function hasExportedId({ source }: DraftRow): boolean {
+  return source.matchedBy === 'id' || Boolean(source.manualEdition?.exportedId);
+}
+
 /** False when the row gives only a title and a format, which several editions can share. */
-export function identifiesEdition({ source }: DraftRow): boolean {
-  const { matchedBy, manualEdition } = source;
-  if (manualEdition === null) return matchedBy !== 'title';
-  return manualEdition.ean !== null || manualEdition.exportedId !== null;
+export function identifiesEdition(row: DraftRow): boolean {
+  const { matchedBy, manualEdition } = row.source;
+  return hasExportedId(row) || matchedBy === 'barcode' || Boolean(manualEdition?.ean);
 }
 
 /** Equal for two editions whose cases read the same, the year aside. */

@@ -168,7 +168,7 @@ export const importFile = {
     details: {
       linked: 'Scan now recognizes every edition, even with no signal.',
       unlinked: 'Scan can only compare the barcode or the name. Edit an item to link it.',
-      omitted: 'You can correct the file and import it again: nothing is added twice.',
+      omitted: 'You can correct the file and import it again. Discs you own are left out.',
     },
     view: 'View my collection',
   },

@@ -182,7 +182,7 @@ export const importFile: Translation<typeof english> = {
       linked: 'Le scan reconnaît désormais chaque édition, même sans réseau.',
       unlinked: 'Le scan ne compare que le code-barres ou le nom. Modifiez un disque pour le lier.',
       omitted:
-        'Vous pouvez corriger le fichier et le réimporter\u00a0: rien n’est ajouté deux fois.',
+        'Vous pouvez corriger le fichier et le réimporter. Les disques déjà possédés sont écartés.',
     },
     view: 'Voir ma collection',
   },

@@ -93,8 +93,9 @@ test('the user can add a row that is only likely to be owned', async () => {
 
 test('the user can leave out a row that is possibly owned', async () => {
   const row = buildMatchedRow(editions.alienBluray);
+  const item = buildManualEdition('Alien', { ean: UNKNOWN_BARCODE });
 
-  const rows = await planImport([buildManualEdition('Alien')], [row], [[2, false]]);
+  const rows = await planImport([item], [row], [[2, false]]);
 
   expect(rows).toMatchObject([{ group: 'owned', match: { kind: 'possible' } }]);
 });
@@ -108,13 +109,30 @@ test('a row imported unlinked is still owned once the catalog gains its title', 
   expect(rows).toMatchObject([{ group: 'owned' }]);
 });
 
-test('a row with an unknown barcode is not taken for a namesake that has none', async () => {
+describe('a new export with barcodes does not repeat what a file with none added', () => {
+  test.each([
+    [
+      'linked',
+      buildManualEdition('Alien', { titles: [titles.alien] }),
+      buildMatchedRow(editions.alienBluray),
+    ],
+    [
+      'unlinked',
+      buildManualEdition('Vacances'),
+      buildManualRow('Vacances', { ean: UNKNOWN_BARCODE }),
+    ],
+  ])('%s', async (_name, item, row) => {
+    expect(await planImport([item], [row])).toMatchObject([{ group: 'owned', isOptional: true }]);
+  });
+});
+
+test('our own export adds a catalog edition beside a manual copy of its film', async () => {
   const rows = await planImport(
-    [buildManualEdition('Vacances')],
-    [buildManualRow('Vacances', { ean: UNKNOWN_BARCODE })],
+    [buildManualEdition('Alien', { titles: [titles.alien] })],
+    [buildMatchedRow(editions.alienBluray, 'id')],
   );
 
-  expect(rows).toMatchObject([{ group: 'manual' }]);
+  expect(rows).toMatchObject([{ group: 'matched' }]);
 });
 
 test('an export restores the deleted one of two identical manual items', async () => {
