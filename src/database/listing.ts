@@ -84,16 +84,16 @@ function buildConditions({ filters, findText }: Omit<ListingQuery, 'sort'>): Con
   return conditions;
 }
 
+/** `buildSql` receives the FROM and WHERE clauses that select the matching rows. */
 function queryListing<Row>(
   database: Database,
-  columns: string,
   conditions: Condition[],
-  suffix = '',
+  buildSql: (fromMatches: string) => string,
 ): Promise<Row[]> {
   const where =
     conditions.length > 0 ? `WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}` : '';
   return database.query<Row>(
-    `SELECT ${columns} FROM collection_listing ${where} ${suffix}`,
+    buildSql(`FROM collection_listing ${where}`),
     conditions.map(({ value }) => value),
   );
 }
@@ -101,8 +101,8 @@ function queryListing<Row>(
 async function countRows(database: Database, conditions: Condition[]): Promise<number> {
   const [row] = await queryListing<{ rowCount: number }>(
     database,
-    'count(*) AS rowCount',
     conditions,
+    (fromMatches) => `SELECT count(*) AS rowCount ${fromMatches}`,
   );
   return row?.rowCount ?? 0;
 }
@@ -123,9 +123,9 @@ export async function findListedItems(
   const order = ORDER_CLAUSES[query.sort.key][query.sort.direction];
   const rows = await queryListing<{ id: string }>(
     database,
-    'item_id AS id',
     buildConditions(query),
-    `ORDER BY ${order} LIMIT ${limit} OFFSET ${offset}`,
+    (fromMatches) =>
+      `SELECT item_id AS id ${fromMatches} ORDER BY ${order} LIMIT ${limit} OFFSET ${offset}`,
   );
   const items = await findItemsByIds(
     database,
@@ -153,12 +153,15 @@ export function findInitialOffset(
 
 export type FilterCounts = Record<Format | Genre | 'favorite' | 'watched' | 'unwatched', number>;
 
+/** The columns of the index listing_filters. Items with the same values are tested once, as a group. */
+const FILTER_COLUMNS = 'genres, formats, favorite, watched';
+
 const FILTER_COUNT_COLUMNS = [
-  ...FORMATS.map((format) => `total(instr(formats, '|${format}|') > 0) AS "${format}"`),
-  ...GENRES.map((genre) => `total(instr(genres, '|${genre}|') > 0) AS "${genre}"`),
-  'total(favorite) AS favorite',
-  'total(watched) AS watched',
-  'total(NOT watched) AS unwatched',
+  ...FORMATS.map((format) => `total(size * (instr(formats, '|${format}|') > 0)) AS "${format}"`),
+  ...GENRES.map((genre) => `total(size * (instr(genres, '|${genre}|') > 0)) AS "${genre}"`),
+  'total(size * favorite) AS favorite',
+  'total(size * watched) AS watched',
+  'total(size * (NOT watched)) AS unwatched',
 ].join(', ');
 
 /** Counts, among the items that match `query`, those that each filter value would keep. */
@@ -168,8 +171,9 @@ export async function countFilterMatches(
 ): Promise<FilterCounts> {
   const [counts] = await queryListing<FilterCounts>(
     database,
-    FILTER_COUNT_COLUMNS,
     buildConditions(query),
+    (fromMatches) => `SELECT ${FILTER_COUNT_COLUMNS}
+      FROM (SELECT ${FILTER_COLUMNS}, count(*) AS size ${fromMatches} GROUP BY ${FILTER_COLUMNS})`,
   );
   if (counts === undefined) throw new Error('the filter count query returned no row');
   return counts;

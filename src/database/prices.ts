@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { buildChangedCondition, type SinceRevision } from './listingRevisions';
 import { buildInserts } from './statements';
 
 export interface RecommendedPrice {
@@ -38,11 +39,13 @@ export async function findPrice(
 export async function findUnpricedEditionIds(
   database: Database,
   staleBefore: Date,
+  sinceRevision: SinceRevision,
 ): Promise<string[]> {
   const rows = await database.query<{ id: string }>(
     `SELECT DISTINCT item.edition_id AS id FROM collection_items AS item
     LEFT JOIN recommended_prices AS price ON price.edition_id = item.edition_id
-    WHERE item.deleted_at IS NULL AND ifnull(price.fetched_at, '') < ?
+    WHERE ${buildChangedCondition(sinceRevision)} AND item.deleted_at IS NULL
+      AND ifnull(price.fetched_at, '') < ?
       AND (SELECT source FROM editions WHERE id = item.edition_id) = 'catalog'`,
     [staleBefore.toISOString()],
   );

@@ -25,8 +25,8 @@ export async function getCollectionTotals(database: Database): Promise<Collectio
       count(purchase_price_cents) AS paidItemCount,
       total(price_cents * quantity) AS valueCents, count(price_cents) AS valuedItemCount,
       total(source = 'catalog' AND fetched_at IS NULL) AS unpricedItemCount
-    FROM collection_items AS item
-    JOIN editions AS edition ON edition.id = item.edition_id
+    FROM collection_items AS item INDEXED BY collection_items_totals
+    JOIN editions AS edition INDEXED BY editions_totals ON edition.id = item.edition_id
     LEFT JOIN recommended_prices AS price ON price.edition_id = item.edition_id
     WHERE item.deleted_at IS NULL AND item.is_hidden = 0`,
   );

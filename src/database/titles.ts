@@ -2,6 +2,7 @@ import type { Edition, Title } from '../api/types';
 import type { SqlStatement } from '../services/storage';
 import type { Database } from './database';
 import { buildSaveEditions, parseEditionRow } from './editions';
+import { ALL_ITEMS, buildChangedCondition, type SinceRevision } from './listingRevisions';
 import { buildInserts, queryIn } from './statements';
 
 export type StoredTitle = Omit<Title, 'editions'>;
@@ -78,23 +79,28 @@ export async function findTitle(database: Database, id: string): Promise<Title |
 export async function findMissingTitleIds(
   database: Database,
   fetchedBefore = new Date(0),
+  sinceRevision: SinceRevision = ALL_ITEMS,
 ): Promise<string[]> {
   const rows = await database.query<{ titleId: string }>(
     `SELECT DISTINCT link.title_id AS titleId FROM collection_items AS item
     JOIN edition_titles AS link ON link.edition_id = item.edition_id
     LEFT JOIN titles ON titles.id = link.title_id
-    WHERE item.deleted_at IS NULL AND (titles.id IS NULL OR titles.fetched_at < ?)`,
+    WHERE ${buildChangedCondition(sinceRevision)} AND item.deleted_at IS NULL
+      AND (titles.id IS NULL OR titles.fetched_at < ?)`,
     [fetchedBefore.toISOString()],
   );
   return rows.map((row) => row.titleId);
 }
 
 /** Returns the ids of the owned catalog editions that the catalog had not linked to a title. */
-export async function findUnlinkedEditionIds(database: Database): Promise<string[]> {
+export async function findUnlinkedEditionIds(
+  database: Database,
+  sinceRevision: SinceRevision,
+): Promise<string[]> {
   const rows = await database.query<{ id: string }>(
     `SELECT DISTINCT editions.id AS id FROM collection_items AS item
     JOIN editions ON editions.id = item.edition_id
-    WHERE item.deleted_at IS NULL AND source = 'catalog'
+    WHERE ${buildChangedCondition(sinceRevision)} AND item.deleted_at IS NULL AND source = 'catalog'
       AND NOT EXISTS (SELECT 1 FROM edition_titles WHERE edition_id = editions.id)`,
   );
   return rows.map((row) => row.id);

@@ -2,23 +2,27 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { ApiError, NetworkError } from '../api/errors';
+import { ALL_ITEMS, getListingRevision, type SinceRevision } from '../database/listingRevisions';
 import { useIsOnline } from './hooks';
 import type { Runtime } from './runtime';
 import { useRuntime } from './RuntimeProvider';
 
 const RETRY_DELAY_MS = 60_000;
 /**
- * A download first reads the whole collection, and SQLite runs one statement at a time. The delay
- * lets the owned check and the grid read first, and lets a burst of writes share one download.
+ * SQLite runs one statement at a time. The delay lets the first screen and the owned check read
+ * first, and lets a burst of writes share one download.
  */
-const WRITE_DEBOUNCE_MS = 1000;
+const START_DELAY_MS = 1000;
 
-export type CreateDownload = (context: Runtime & { signal: AbortSignal }) => () => Promise<void>;
+export type CreateDownload = (
+  context: Runtime & { signal: AbortSignal },
+) => (sinceRevision: SinceRevision) => Promise<void>;
 
 /**
- * Keeps a cache up to date while the device is online. The download runs on launch, on reconnect,
- * on return to the app, shortly after a database write and a minute after a failure, never twice at
- * once. It must write nothing when the cache is complete, or its own write would start it again.
+ * Keeps a cache up to date while the device is online. The download checks every item on launch,
+ * on reconnect, on return to the app and a minute after a failure. After a write it checks only the
+ * changed items, whatever the size of the collection. It never runs twice at once, and must write
+ * nothing when the cache is complete, or its own write would start it again.
  */
 export function useBackgroundDownload(
   operation: string,
@@ -35,11 +39,20 @@ export function useBackgroundDownload(
     const runDownload = createDownload({ ...runtime, signal });
     let isRunning = false;
     let isRequested = false;
+    let isFullCheckDue = true;
+    let checkedRevision = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function scheduleDownload(delayMs: number): void {
       clearTimeout(timer);
       timer = setTimeout(requestDownload, delayMs);
+    }
+
+    async function downloadChanges(): Promise<void> {
+      const sinceRevision = isFullCheckDue ? ALL_ITEMS : checkedRevision;
+      isFullCheckDue = false;
+      checkedRevision = await getListingRevision(runtime.database);
+      if (checkedRevision !== sinceRevision) await runDownload(sinceRevision);
     }
 
     async function requestDownload(): Promise<void> {
@@ -50,10 +63,11 @@ export function useBackgroundDownload(
       try {
         while (isRequested && !signal.aborted) {
           isRequested = false;
-          await runDownload();
+          await downloadChanges();
         }
       } catch (error) {
         if (signal.aborted) return;
+        isFullCheckDue = true;
         scheduleDownload(RETRY_DELAY_MS);
         if (error instanceof NetworkError || error instanceof ApiError) return;
         runtime.services.crashReporter.reportError(error, operation);
@@ -62,10 +76,12 @@ export function useBackgroundDownload(
       }
     }
 
-    void requestDownload();
-    const unsubscribe = runtime.database.subscribe(() => scheduleDownload(WRITE_DEBOUNCE_MS));
+    scheduleDownload(START_DELAY_MS);
+    const unsubscribe = runtime.database.subscribe(() => scheduleDownload(START_DELAY_MS));
     const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void requestDownload();
+      if (state !== 'active') return;
+      isFullCheckDue = true;
+      void requestDownload();
     });
     return () => {
       controller.abort();

@@ -69,7 +69,8 @@ export const collectionSchema: string[] = [
   // The grid sorts, filters and finds on this narrow copy of the visible items, so that a page
   // is one index range. Only the triggers below write to it.
   `CREATE TABLE collection_listing (
-    item_id TEXT PRIMARY KEY NOT NULL,
+    revision INTEGER PRIMARY KEY AUTOINCREMENT,
+    item_id TEXT UNIQUE NOT NULL,
     edition_id TEXT NOT NULL,
     sort_title TEXT NOT NULL,
     added_at TEXT NOT NULL,
@@ -87,10 +88,12 @@ export const collectionSchema: string[] = [
   'CREATE INDEX listing_year_desc ON collection_listing (year DESC, sort_title, item_id)',
   'CREATE INDEX listing_format_asc ON collection_listing (format_rank, sort_title, item_id)',
   'CREATE INDEX listing_format_desc ON collection_listing (format_rank DESC, sort_title, item_id)',
+  'CREATE INDEX listing_filters ON collection_listing (genres, formats, favorite, watched)',
 
   `CREATE VIEW listed_items AS
-    SELECT item.id AS item_id, item.edition_id AS edition_id, edition.sort_title, item.added_at,
-      edition.year, CASE edition.format WHEN 'dvd' THEN 1 WHEN 'bluray' THEN 2 ELSE 3 END,
+    SELECT NULL AS revision, item.id AS item_id, item.edition_id AS edition_id,
+      edition.sort_title, item.added_at, edition.year,
+      CASE edition.format WHEN 'dvd' THEN 1 WHEN 'bluray' THEN 2 ELSE 3 END,
       edition.formats, edition.genres, item.favorite, item.watched, edition.search_text
     FROM collection_items AS item
     JOIN editions AS edition ON edition.id = item.edition_id

@@ -42,6 +42,7 @@ export async function deleteUnreferencedCovers(
   fileStorage: FileStorage,
 ): Promise<void> {
   const paths = await fileStorage.listFiles(PERSONAL_COVER_DIRECTORY);
+  if (paths.length === 0) return;
   const referencedPaths = new Set(await findReferencedCoverPaths(database));
   for (const path of paths) {
     if (!referencedPaths.has(path)) await fileStorage.deleteFile(path);

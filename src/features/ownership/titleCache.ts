@@ -1,6 +1,7 @@
 import { type ApiClient, callApi } from '../../api/client';
 import type { Database } from '../../database/database';
 import { buildSaveEditions } from '../../database/editions';
+import { ALL_ITEMS, type SinceRevision } from '../../database/listingRevisions';
 import {
   buildSaveTitles,
   findEditionsOfTitles,
@@ -59,21 +60,28 @@ export async function downloadTitles(catalog: Catalog, ids: string[]): Promise<s
  * Returns the function that stores what the owned check needs offline: every edition of every
  * owned title. It rejects on a failed request, and its next call continues from there.
  */
-export function createTitleCacheUpdater(catalog: Catalog): () => Promise<void> {
+export function createTitleCacheUpdater(
+  catalog: Catalog,
+): (sinceRevision?: SinceRevision) => Promise<void> {
   // Ids that a download leaves missing or unlinked would otherwise be requested after every write.
   const requestTimesById = new Map<string, number>();
   const recordRequests = (ids: string[]): void =>
     ids.forEach((id) => requestTimesById.set(id, Date.now()));
 
-  return async function updateTitleCache() {
+  return async function updateTitleCache(sinceRevision = ALL_ITEMS) {
     const staleTime = Date.now() - MAX_TITLE_AGE_MS;
     const isDue = (id: string): boolean => (requestTimesById.get(id) ?? 0) < staleTime;
 
-    const editionIds = (await findUnlinkedEditionIds(catalog.database)).filter(isDue);
+    const unlinkedIds = await findUnlinkedEditionIds(catalog.database, sinceRevision);
+    const editionIds = unlinkedIds.filter(isDue);
     await downloadEditions(catalog, editionIds);
     recordRequests(editionIds);
 
-    const titleIds = await findMissingTitleIds(catalog.database, new Date(staleTime));
+    const titleIds = await findMissingTitleIds(
+      catalog.database,
+      new Date(staleTime),
+      sinceRevision,
+    );
     recordRequests(await downloadTitles(catalog, titleIds.filter(isDue)));
   };
 }

@@ -1,5 +1,6 @@
 import { type ApiClient, callApi } from '../../api/client';
 import type { Database } from '../../database/database';
+import { ALL_ITEMS, type SinceRevision } from '../../database/listingRevisions';
 import { findUnpricedEditionIds, savePrices } from '../../database/prices';
 import { splitIntoChunks } from '../../lib/arrays';
 
@@ -36,7 +37,11 @@ export async function downloadPrices(
 }
 
 /** Stores the recommended price of every owned edition that has none, or one older than a day. */
-export async function updatePriceCache(source: PriceSource): Promise<void> {
+export async function updatePriceCache(
+  source: PriceSource,
+  sinceRevision: SinceRevision = ALL_ITEMS,
+): Promise<void> {
   const staleBefore = new Date(Date.now() - MAX_PRICE_AGE_MS);
-  await downloadPrices(source, await findUnpricedEditionIds(source.database, staleBefore));
+  const editionIds = await findUnpricedEditionIds(source.database, staleBefore, sinceRevision);
+  await downloadPrices(source, editionIds);
 }
