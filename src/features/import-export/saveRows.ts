@@ -10,11 +10,18 @@ import { buildSaveItems } from '../../database/itemRows';
 import { getSignedInUserId } from '../../database/signedInAccount';
 import { findStoredTitles, type StoredTitle } from '../../database/titles';
 import { removeDuplicates } from '../../lib/arrays';
+import type { SqlStatement } from '../../services/storage';
 import { downloadTitles } from '../ownership/titleCache';
 import { loadSameItemFinder } from './checkRows';
 import type { DraftRow } from './draftRows';
 import { type BatchOptions, mapInBatches } from './mapInBatches';
 import { isAdded, type PlannedRow } from './planRows';
+
+/**
+ * About 5,000 titles. Ids are random, so each transaction rewrites most index pages: one for each
+ * request would make a large import cost more for each row than a small one.
+ */
+const MAX_PENDING_STATEMENT_COUNT = 600;
 
 /** The signal has no effect from `committing` on. */
 export interface ImportProgress {
@@ -38,16 +45,29 @@ function listTitleIds(rows: DraftRow[]): string[] {
   );
 }
 
-async function storeTitles(stores: Stores, ids: string[], options: BatchOptions): Promise<void> {
-  await mapInBatches(
-    ids,
-    async (batch) => {
-      const storedTitles = await findStoredTitles(stores.database, batch);
-      const missingIds = batch.filter((id) => !storedTitles.has(id));
-      return downloadTitles({ ...stores, signal: options.signal }, missingIds);
-    },
-    options,
-  );
+async function storeTitles(
+  { api, database }: Stores,
+  ids: string[],
+  options: BatchOptions,
+): Promise<void> {
+  const pendingStatements: SqlStatement[] = [];
+  const bufferedDatabase: Database = {
+    ...database,
+    write: async (statements) => void pendingStatements.push(...statements),
+  };
+  const flushStatements = (): Promise<void> =>
+    database.write(pendingStatements.splice(0), 'download');
+
+  async function downloadBatch(batch: string[]): Promise<string[]> {
+    const storedTitles = await findStoredTitles(database, batch);
+    const missingIds = batch.filter((id) => !storedTitles.has(id));
+    await downloadTitles({ api, database: bufferedDatabase, signal: options.signal }, missingIds);
+    if (pendingStatements.length >= MAX_PENDING_STATEMENT_COUNT) await flushStatements();
+    return missingIds;
+  }
+
+  await mapInBatches(ids, downloadBatch, options);
+  await flushStatements();
 }
 
 function completeManualEdition(
