@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useLayout } from '../responsive/layout';
+import { useMeasuredSize } from '../responsive/useMeasuredSize';
 import { createStyles } from '../theme/createStyles';
 import { COVER_ASPECT_RATIO, radii } from '../theme/metrics';
 import { Icon, type IconGlyph } from './Icon';
@@ -9,6 +9,9 @@ import { Text } from './Text';
 
 const CASE_WIDTH = 96;
 const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+/** In a shorter window, the buttons go beside the text, or the icon gives them its height. */
+const MIN_HEIGHT_FOR_STACK = 500;
+const MIN_WIDTH_FOR_ROW = 520;
 
 interface EmptyStateProps {
   icon: IconGlyph;
@@ -21,13 +24,15 @@ interface EmptyStateProps {
 /** Fills the rest of a screen for its empty, offline and error states. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const hasIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
-  const { isTablet, isLandscape } = useLayout();
-  // A phone on its side has no height for buttons under the text.
-  const isRow = isLandscape && !isTablet && Boolean(children);
+  const windowHeight = useWindowDimensions().height;
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const hasIllustration = windowHeight >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isShort = windowHeight < MIN_HEIGHT_FOR_STACK;
+  const isRow = isShort && width >= MIN_WIDTH_FOR_ROW && Boolean(children);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      onLayout={handleLayout}
       contentContainerStyle={[styles.content, isRow && styles.row]}
     >
       <View style={[styles.column, styles.summary, isRow && styles.half]}>
@@ -40,7 +45,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
             </View>
           </View>
         ) : (
-          <Icon glyph={icon} size={40} color="accent" />
+          (isRow || !isShort) && <Icon glyph={icon} size={40} color="accent" />
         )}
         <Text role="heading" variant="title" align="center">
           {title}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
-import { GUTTER, MAX_CONTENT_WIDTH } from '../theme/metrics';
+import { GUTTER, MAX_CONTENT_WIDTH, SECTION_GAP } from '../theme/metrics';
 import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 
 /** The root of a screen. Inside the tabs, the insets leave out the edge that the tab bar covers. */
@@ -48,7 +48,7 @@ export function ScreenScrollView({
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: {
-    gap: 20,
+    gap: SECTION_GAP,
     paddingHorizontal: GUTTER,
     paddingTop: 4,
     paddingBottom: 24,

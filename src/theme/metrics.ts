@@ -1,4 +1,5 @@
 export const GUTTER = 16;
+export const SECTION_GAP = 20;
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 46;
 export const COVER_ASPECT_RATIO = 5 / 7;

@@ -11,7 +11,7 @@ import { useMeasuredSize } from '../../responsive/useMeasuredSize';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER } from '../../theme/metrics';
 
-const SIDE_PANE_WIDTH = { phone: 400, tablet: 440 };
+const SIDE_PANE_WIDTH = { phone: 360, tablet: 440 };
 const MAX_SIDE_PANE_SHARE = 0.55;
 const MAX_CONTROLS_WIDTH = 520;
 const HEADER_HEIGHT = 66;

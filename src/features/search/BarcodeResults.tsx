@@ -83,7 +83,7 @@ export function BarcodeResults({
     (title) => title.titleId,
   );
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag">
+    <ScreenScrollView isFullWidth keyboardDismissMode="on-drag">
       <Section title={t('search.barcode.heading', { barcode: formatBarcode(barcode) })}>
         {editions.length === 0 ? (
           <View accessible role="progressbar" aria-label={t('search.searching')}>

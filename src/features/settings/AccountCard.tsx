@@ -12,6 +12,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useLayout } from '../../responsive/layout';
 import { useAccount } from '../../state/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/metrics';
@@ -49,6 +50,7 @@ function SignInCard(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const signIn = useSignIn();
+  const { hasRail } = useLayout();
   const lastAccount = useAccountSummary();
 
   function getMessage(): string {
@@ -59,8 +61,8 @@ function SignInCard(): ReactElement {
   }
 
   return (
-    <Card style={styles.signInCard}>
-      <View style={styles.row}>
+    <Card style={hasRail ? styles.row : styles.signInCard}>
+      <View style={[styles.row, hasRail && styles.wideSummary]}>
         <View style={styles.avatar}>
           <Icon glyph={lastAccount ? CloudOff : CloudUpload} size={22} color="accent" />
         </View>
@@ -85,6 +87,7 @@ function SignInCard(): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   signInCard: { gap: 14 },
+  wideSummary: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   avatar: { padding: 11, borderRadius: radii.pill, backgroundColor: colors.accentTint },
   filledAvatar: { backgroundColor: colors.accentFill },

@@ -8,17 +8,19 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../responsive/layout';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, radii } from '../../theme/metrics';
 
 const TOAST_DURATION_MS = 5000;
-/** Clears the tab bar and the ad banner. */
-const BOTTOM_OFFSET = 132;
+/** Clears the ad banner, and the tab bar unless that is a rail. */
+const BOTTOM_OFFSET = { tabBar: 132, rail: 72 };
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useLayout().hasRail ? BOTTOM_OFFSET.rail : BOTTOM_OFFSET.tabBar;
   const { toastStore } = useRuntime();
   const toast = useStore(toastStore, (state) => state.toast);
 
@@ -32,7 +34,7 @@ export function ToastHost(): ReactElement | null {
   if (toast === null) return null;
   const { message, tone = 'success', action } = toast;
   return (
-    <View style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.position, { bottom: insets.bottom + bottomOffset }]}>
       <View role="status" style={[styles.toast, !action && styles.inert]}>
         <Icon glyph={tone === 'error' ? CircleAlert : CircleCheck} color={tone} />
         <Text variant="control" style={styles.message}>

@@ -21,7 +21,7 @@ export const scan: Translation<typeof english> = {
     denied: {
       title: 'Accès à l’appareil photo désactivé',
       message:
-        'Cinérayon en a besoin pour lire les codes-barres. Autorisez-le dans les réglages de l’appareil, ou choisissez une image du code-barres.',
+        'Cinérayon en a besoin pour lire les codes-barres. Autorisez-le dans les réglages, ou choisissez une image du code-barres.',
       action: 'Ouvrir les réglages',
     },
     unavailable: {

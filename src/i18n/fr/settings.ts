@@ -12,12 +12,12 @@ export const settings: Translation<typeof english> = {
     trialEnds: 'Fin d’essai le {{date}}',
     grace: 'Paiement refusé. Premium prend fin le {{date}}.',
     ended: 'Expiré le {{date}}',
-    neverExpires: 'Sans échéance',
+    neverExpires: 'Sans expiration',
   },
   offline: {
     label: 'Mode hors ligne',
-    progress: 'Enregistrement de votre étagère',
-    paused: 'L’enregistrement reprendra avec le réseau',
+    progress: 'Téléchargement de votre étagère',
+    paused: 'Le téléchargement reprendra au retour du réseau',
     percent: '{{percent}}\u00a0%',
   },
   web: {

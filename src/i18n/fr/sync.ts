@@ -14,21 +14,22 @@ export const sync: Translation<typeof english> = {
     uploadFailed: 'Une photo n’a pas pu être envoyée',
     rejected_one: '{{total}} disque refusé',
     rejected_other: '{{total}} disques refusés',
-    conflicts_one: '{{total}} conflit à examiner',
-    conflicts_other: '{{total}} conflits à examiner',
+    conflicts_one: '{{total}} conflit à résoudre',
+    conflicts_other: '{{total}} conflits à résoudre',
     pending_one: '{{total}} modification en attente',
     pending_other: '{{total}} modifications en attente',
     synced: 'Synchronisé {{time}}',
     neverSynced: 'Pas encore synchronisé',
   },
   explanation: {
-    automatic: 'Vos modifications se synchronisent seules sur tous vos appareils connectés.',
+    automatic:
+      'Vos modifications sont synchronisées automatiquement sur tous vos appareils connectés.',
     offline: 'Vos modifications sont enregistrées ici et seront envoyées au retour du réseau.',
     requestFailed:
       'Le serveur n’a pas répondu. Vos modifications sont enregistrées ici, et l’app réessaiera.',
     uploadFailed: 'La photo est enregistrée sur cet appareil, et l’app réessaiera.',
     rejected: 'Ces modifications ne sont que sur cet appareil. Le reste est synchronisé.',
-    conflicts: 'Deux appareils ont modifié le même disque. La version écartée est gardée ici.',
+    conflicts: 'Deux appareils ont modifié le même disque. La version écartée est conservée ici.',
   },
   time: {
     justNow: 'à l’instant',
@@ -55,22 +56,22 @@ export const sync: Translation<typeof english> = {
     title: 'Refusés',
     photo: 'Sa photo a été refusée. Remplacez-la ou retirez-la.',
     edition: 'Son édition n’est plus au catalogue. Choisissez un autre format.',
-    other: 'Le serveur a refusé ses détails. Modifiez-le pour réessayer.',
+    other: 'Le serveur a refusé ses informations. Modifiez-le pour réessayer.',
   },
   conflicts: {
     title: 'Conflits',
-    reviewTitle: 'Examiner le conflit',
+    reviewTitle: 'Résoudre le conflit',
     reasons: {
-      edited: 'Modifié ensuite sur un autre appareil',
+      edited: 'Modifié depuis sur un autre appareil',
       deleted: 'Supprimé sur un autre appareil',
       duplicate: 'Ajouté deux fois',
     },
     messages: {
-      edited: 'Un autre appareil a modifié ce disque après vous\u00a0: sa version a été gardée.',
+      edited: 'Un autre appareil a modifié ce disque après vous\u00a0: sa version a été conservée.',
       deleted:
         'Ce disque a été supprimé sur un autre appareil\u00a0: vos modifications n’ont pas été appliquées.',
       duplicate:
-        'Cette édition a été ajoutée deux fois. Une seule fiche reste, avec les détails les plus récents.',
+        'Cette édition a été ajoutée deux fois. Une seule fiche est conservée, avec les informations les plus récentes.',
     },
     yourVersion: 'Votre version',
     currentVersion: 'Version actuelle',
@@ -79,7 +80,7 @@ export const sync: Translation<typeof english> = {
     restored: 'Votre version a été rétablie',
     dismiss: 'Abandonner ma version',
     dismissAll: 'Tout abandonner',
-    dismissAllTitle: 'Abandonner tous les conflits\u00a0?',
+    dismissAllTitle: 'Abandonner toutes vos versions\u00a0?',
     dismissAllMessage:
       'Les versions actuelles restent. Les versions écartées sont supprimées définitivement.',
     fields: {
@@ -91,7 +92,7 @@ export const sync: Translation<typeof english> = {
       notes: 'Notes',
       photo: 'Photo',
       favorite: 'Favori',
-      watched: 'Vu',
+      watched: 'Déjà vu',
     },
     values: { none: 'Non renseigné', yes: 'Oui', no: 'Non', photo: 'Photo personnelle' },
   },
