@@ -61,11 +61,15 @@ export function buildSaveCoverPath(key: string, path: string): SqlStatement {
   };
 }
 
-/** Returns the catalog image of every item in the grid. */
-export async function findOwnedCoverUrls(database: Database): Promise<string[]> {
+/** Returns the catalog image of every item in the grid whose revision is after `sinceRevision`. */
+export async function findOwnedCoverUrls(
+  database: Database,
+  sinceRevision: number,
+): Promise<string[]> {
   const rows = await database.query<{ coverUrl: string }>(
     `SELECT DISTINCT cover_url AS coverUrl FROM collection_listing
-    JOIN editions ON editions.id = edition_id WHERE cover_url IS NOT NULL`,
+    JOIN editions ON editions.id = edition_id WHERE revision > ? AND cover_url IS NOT NULL`,
+    [sinceRevision],
   );
   return rows.map((row) => row.coverUrl);
 }

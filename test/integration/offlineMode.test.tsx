@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButton, renderSettings } from '../support/accountFlows';
+import { buildEdition } from '../support/factories';
 import { editions } from '../support/fixtures';
 import { createTestDevice } from '../support/testDevice';
 
@@ -33,6 +34,18 @@ test('the grid shows the stored cover after a restart with no network', async ()
   await app.restart();
 
   await waitFor(() => expect(getImageUris()).toEqual([app.services.fileStorage.getUri(path)]));
+});
+
+test('the cover of an added item is stored beside the others', async () => {
+  const app = await renderWithStoredCover();
+  const edition = buildEdition({ coverUrl: '/images/titles/other?v=1' });
+  app.api.catalog.editions.push(edition);
+  await openTab(app, 'Scan');
+
+  await app.services.camera.scanBarcode(edition.ean);
+  await pressButton(app, 'Save');
+
+  await waitFor(async () => expect(await listCovers(app)).toHaveLength(2));
 });
 
 test('no cover is stored for a free user', async () => {

@@ -15,6 +15,8 @@ export interface CoverUpdateOptions {
   canDownload: boolean;
   /** The images that the API lacks. This update adds to it, and skips those already in it. */
   unavailableUrls: Set<string>;
+  /** 0 checks every item and file. A listing revision only adds the covers of later changes. */
+  sinceRevision: number;
   signal: AbortSignal;
 }
 
@@ -37,15 +39,18 @@ async function downloadCover(
 /** Makes the stored covers those of the collection. `hasFailed` means that a retry can get more. */
 export async function updateOfflineCovers(
   runtime: Runtime,
-  { keepsCovers, canDownload, unavailableUrls, signal }: CoverUpdateOptions,
+  { keepsCovers, canDownload, unavailableUrls, sinceRevision, signal }: CoverUpdateOptions,
 ): Promise<{ hasFailed: boolean }> {
   const { database, services, offlineCoverStore } = runtime;
-  const existingPaths = await services.fileStorage.listFiles(OFFLINE_COVER_DIRECTORY);
+  const isFullCheck = sinceRevision === 0;
+  const existingPaths = isFullCheck
+    ? await services.fileStorage.listFiles(OFFLINE_COVER_DIRECTORY)
+    : [...offlineCoverStore.getState().storedPaths];
   // A user who never had offline mode does not pay for the query.
   const hasWork = keepsCovers && (canDownload || existingPaths.length > 0);
-  const ownedUrls = hasWork ? await findOwnedCoverUrls(database) : [];
+  const ownedUrls = hasWork ? await findOwnedCoverUrls(database, sinceRevision) : [];
   const urlsByPath = new Map(ownedUrls.map((url) => [getOfflineCoverPath(url), url]));
-  const storedPaths = new Set(existingPaths.filter((path) => urlsByPath.has(path)));
+  const storedPaths = new Set(existingPaths.filter((path) => !isFullCheck || urlsByPath.has(path)));
   const missingUrls = [...urlsByPath]
     .filter(([path, url]) => !storedPaths.has(path) && !unavailableUrls.has(url))
     .map(([, url]) => url);

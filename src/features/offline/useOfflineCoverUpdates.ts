@@ -1,13 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 
+import { countListedItems } from '../../database/listing';
+import { getListingRevision } from '../../database/listingRevisions';
 import { getRetryDelayMs } from '../../lib/backoff';
 import { useIsOnline, usePreference } from '../../state/hooks';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { useIsPremium } from '../billing/usePremiumGate';
 import { updateOfflineCovers } from './offlineCovers';
 
-/** An update lists every cover, so the pages of a sync or an import share one. */
+/** The pages of a sync or an import share one update. */
 const WRITE_DEBOUNCE_MS = 1000;
 
 /** Stores the cover of every item while offline mode is on. An expiry keeps those already stored. */
@@ -25,6 +27,19 @@ export function useOfflineCoverUpdates(): void {
     const options = { keepsCovers, canDownload, unavailableUrls: new Set<string>(), signal };
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failureCount = 0;
+    let lastCheck = { revision: 0, itemCount: 0 };
+
+    async function updateChangedCovers(): Promise<{ hasFailed: boolean }> {
+      const revision = await getListingRevision(runtime.database);
+      const itemCount = await countListedItems(runtime.database);
+      // Only a full check finds a removed item's file, or a cover that an earlier update missed.
+      const needsFullCheck =
+        itemCount < lastCheck.itemCount || runtime.offlineCoverStore.getState().missingCount > 0;
+      const sinceRevision = needsFullCheck ? 0 : lastCheck.revision;
+      const result = await updateOfflineCovers(runtime, { ...options, sinceRevision });
+      lastCheck = { revision, itemCount };
+      return result;
+    }
 
     function scheduleUpdate(delayMs: number): void {
       clearTimeout(timer);
@@ -34,7 +49,7 @@ export function useOfflineCoverUpdates(): void {
 
     async function runUpdate(): Promise<void> {
       try {
-        const { hasFailed } = await mutex.runExclusive(() => updateOfflineCovers(runtime, options));
+        const { hasFailed } = await mutex.runExclusive(updateChangedCovers);
         failureCount = hasFailed ? failureCount + 1 : 0;
         if (hasFailed) scheduleUpdate(getRetryDelayMs(failureCount));
       } catch (error) {
