@@ -1,8 +1,28 @@
-import { type ComponentRef, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { Keyboard, ScrollView, type ScrollViewProps, TextInput } from 'react-native';
+import {
+  type ComponentRef,
+  createContext,
+  type ReactElement,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
+import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
 
 /** Leaves room for the field's error text. */
 const FIELD_MARGIN = 28;
+
+type ScrollToField = (
+  field: Pick<ComponentRef<typeof View>, 'measureLayout'> | null | undefined,
+  options?: { onlyIfPartlyVisible: boolean },
+) => void;
+
+const ScrollToFieldContext = createContext<ScrollToField>(() => {});
+
+/** Returns the function that brings a view of the enclosing FieldScrollView into view. */
+export function useScrollToField(): ScrollToField {
+  return useContext(ScrollToFieldContext);
+}
 
 export type FieldScrollViewProps = Omit<
   ScrollViewProps,
@@ -17,42 +37,46 @@ export function FieldScrollView(props: FieldScrollViewProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const viewport = useRef({ offset: 0, height: 0 });
 
-  function scrollToFocusedField({ onlyIfPartlyVisible }: { onlyIfPartlyVisible: boolean }): void {
+  const scrollToField = useCallback<ScrollToField>((field, options) => {
     const content = scrollRef.current?.getInnerViewRef();
     if (!content) return;
     // The callback does not run for a field outside `content`.
-    TextInput.State.currentlyFocusedInput()?.measureLayout(content, (_x, top, _width, height) => {
+    field?.measureLayout(content, (_x, top, _width, height) => {
       const { offset, height: viewportHeight } = viewport.current;
-      if (onlyIfPartlyVisible && top >= offset + viewportHeight) return;
-      const minOffset = Math.min(top, top + height + FIELD_MARGIN - viewportHeight);
-      if (minOffset > offset) scrollRef.current?.scrollTo({ y: minOffset });
+      const isOutOfView = top >= offset + viewportHeight || top + height <= offset;
+      if (options?.onlyIfPartlyVisible && isOutOfView) return;
+      const minOffset = top + height + FIELD_MARGIN - viewportHeight;
+      const newOffset = Math.min(top, Math.max(offset, minOffset));
+      if (newOffset !== offset) scrollRef.current?.scrollTo({ y: newOffset });
     });
-  }
-
-  const handleKeyboardShow = useEffectEvent(() =>
-    scrollToFocusedField({ onlyIfPartlyVisible: false }),
-  );
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
-    return () => subscription.remove();
   }, []);
 
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToField(TextInput.State.currentlyFocusedInput()),
+    );
+    return () => subscription.remove();
+  }, [scrollToField]);
+
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      ref={scrollRef}
-      scrollEventThrottle={16}
-      onLayout={({ nativeEvent }) => {
-        viewport.current.height = nativeEvent.layout.height;
-      }}
-      onScroll={({ nativeEvent }) => {
-        viewport.current.offset = nativeEvent.contentOffset.y;
-      }}
-      // A multiline field grows as the user types. One that the user scrolled away from stays there.
-      onContentSizeChange={() => {
-        if (Keyboard.isVisible()) scrollToFocusedField({ onlyIfPartlyVisible: true });
-      }}
-    />
+    <ScrollToFieldContext value={scrollToField}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        {...props}
+        ref={scrollRef}
+        scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => {
+          viewport.current.height = nativeEvent.layout.height;
+        }}
+        onScroll={({ nativeEvent }) => {
+          viewport.current.offset = nativeEvent.contentOffset.y;
+        }}
+        // A multiline field grows as the user types. One that the user scrolled away from stays there.
+        onContentSizeChange={() => {
+          if (!Keyboard.isVisible()) return;
+          scrollToField(TextInput.State.currentlyFocusedInput(), { onlyIfPartlyVisible: true });
+        }}
+      />
+    </ScrollToFieldContext>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AlertText } from './AlertText';
@@ -9,12 +9,13 @@ interface FormFieldProps {
   error?: string;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<ComponentRef<typeof View>>;
 }
 
 /** A visible label above a control, and its error below. */
-export function FormField({ label, error, children, style }: FormFieldProps): ReactElement {
+export function FormField({ label, error, children, style, ref }: FormFieldProps): ReactElement {
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} style={[styles.field, style]}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { buildEdition } from '../support/factories';
 import { editions, titles, UNKNOWN_BARCODE } from '../support/fixtures';
 import type { ItemSeed } from '../support/ownedItems';
@@ -58,6 +59,20 @@ test('the title and the format are required', async () => {
 
   expect(await screen.findByText('Enter the title.')).toBeOnTheScreen();
   expect(screen.getByText('Choose a format.')).toBeOnTheScreen();
+});
+
+test('Save with no format scrolls to that field', async () => {
+  const { fill, press } = await openManualEntry();
+  await fill('Title', '1001 pattes');
+  const { getInnerViewRef, scrollTo } = ScrollView.prototype;
+  getInnerViewRef.mockReturnValueOnce({});
+  View.prototype.measureLayout.mockImplementationOnce((_content, onMeasure) =>
+    onMeasure(0, 600, 358, 68),
+  );
+
+  await press('Save');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 600 }));
 });
 
 test('the last format is remembered', async () => {
