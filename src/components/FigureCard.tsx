@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../responsive/layout';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -40,11 +41,12 @@ export function FigureCard({ label, value, note }: FigureCardProps): ReactElemen
 }
 
 export function FigureRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+  return <View style={useIsTextLarge() ? styles.stack : styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: 10 },
+  stack: { gap: 10 },
   column: { flex: 1 },
   card: { flexGrow: 1, gap: 2 },
 });

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { GUTTER } from '../theme/metrics';
-import { useLayout } from './layout';
+import { MAX_COMPACT_FONT_SCALE, useLayout } from './layout';
 
 export const GRID_GAP = 12;
 
@@ -16,7 +16,7 @@ export interface CoverGrid {
 /** Fits as many covers as `width` allows. Large text gets fewer, wider columns. */
 export function getCoverGrid(width: number, isTablet: boolean, fontScale: number): CoverGrid {
   const baseWidth = isTablet ? MIN_COVER_WIDTH.tablet : MIN_COVER_WIDTH.phone;
-  const minCoverWidth = baseWidth * (fontScale > 1.3 ? 1.4 : 1);
+  const minCoverWidth = baseWidth * (fontScale > MAX_COMPACT_FONT_SCALE ? 1.4 : 1);
   const availableWidth = width - 2 * GUTTER + GRID_GAP;
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 
 import { Text } from '../../components/Text';
-import { useLayout } from '../../responsive/layout';
+import { useIsTextLarge, useLayout } from '../../responsive/layout';
 import { chartColors } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import { useColors, useScheme } from '../../theme/ThemeProvider';
@@ -20,12 +20,13 @@ export function GenreChart({ shares }: { shares: GenreShare[] }): ReactElement {
   const colors = useColors();
   const seriesColors = chartColors[useScheme()];
   const { isTablet } = useLayout();
+  const isStacked = useIsTextLarge();
   const pieSize = isTablet ? PIE_SIZE.tablet : PIE_SIZE.phone;
   if (shares.length === 0) return <Text color="textSecondary">{t('stats.noGenres')}</Text>;
 
   const sliceColors = shares.map((_share, index) => seriesColors[index] ?? colors.switchTrack);
   return (
-    <View style={[styles.chart, isTablet && styles.tabletChart]}>
+    <View style={[styles.chart, isTablet && styles.tabletChart, isStacked && styles.stackedChart]}>
       <View aria-hidden>
         {/* Victory's own container would capture the touches that scroll the page. */}
         <Svg width={pieSize} height={pieSize} pointerEvents="none">
@@ -45,7 +46,7 @@ export function GenreChart({ shares }: { shares: GenreShare[] }): ReactElement {
           />
         </Svg>
       </View>
-      <View role="list" style={styles.legend}>
+      <View role="list" style={isStacked ? styles.stackedLegend : styles.legend}>
         {shares.map(({ genre, share }, index) => (
           <View key={genre} accessible role="listitem" style={styles.entry}>
             <View style={[styles.swatch, { backgroundColor: sliceColors[index] }]} />
@@ -65,6 +66,8 @@ export function GenreChart({ shares }: { shares: GenreShare[] }): ReactElement {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'center', gap: 22, paddingVertical: 4 },
   tabletChart: { justifyContent: 'center', gap: 48, paddingHorizontal: 16 },
+  stackedChart: { flexDirection: 'column' },
+  stackedLegend: { alignSelf: 'stretch', gap: 6 },
   legend: { flex: 1, maxWidth: 300, gap: 6 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   swatch: { width: 10, height: 10, borderRadius: radii.pill },

@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Title } from '../../api/types';
 import { Text } from '../../components/Text';
 import { normalizeText } from '../../lib/domain';
 import { joinDetails } from '../../lib/text';
+import { useIsTextLarge } from '../../responsive/layout';
 import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/metrics';
 import { CatalogCover } from '../covers/CatalogCover';
@@ -14,7 +15,6 @@ import { CatalogCover } from '../covers/CatalogCover';
 export const POSTER_WIDTH = 132;
 /** A longer name could break inside a word at the large size. */
 const MAX_LARGE_NAME_LENGTH = 9;
-const MAX_FONT_SCALE_BESIDE_POSTER = 1.3;
 
 function formatLength({ mediaType, seasons, runtime }: Title, t: TFunction): string | null {
   if (mediaType === 'tv') {
@@ -31,7 +31,7 @@ function formatLength({ mediaType, seasons, runtime }: Title, t: TFunction): str
 export function TitleHero({ title }: { title: Title }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE_BESIDE_POSTER;
+  const isStacked = useIsTextLarge();
   const { title: name, originalTitle, genres } = title;
   const details = joinDetails([title.year, formatLength(title, t)]);
   return (
