@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertText } from '../../components/AlertText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
@@ -61,9 +62,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
         />
       )}
       {(keeping.hasFailed || removal.hasFailed) && (
-        <Text role="alert" variant="small" color="error">
-          {t('account.signOut.failed')}
-        </Text>
+        <AlertText>{t('account.signOut.failed')}</AlertText>
       )}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../../components/AlertText';
 import { Button, type ButtonVariant } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { OwnedItem } from '../../database/collectionItem';
@@ -31,11 +32,7 @@ export function FormActions({
   const { t } = useTranslation();
   return (
     <>
-      {save.hasFailed && (
-        <Text role="alert" variant="small" color="error">
-          {t('common.saveFailed')}
-        </Text>
-      )}
+      {save.hasFailed && <AlertText>{t('common.saveFailed')}</AlertText>}
       {children}
       <View style={styles.row}>
         <Button

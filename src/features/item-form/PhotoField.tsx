@@ -4,12 +4,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AlertText } from '../../components/AlertText';
 import { Button } from '../../components/Button';
 import { Cover } from '../../components/Cover';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { FieldButton } from './FieldButton';
 import { FormRow } from './FormRow';
 import type { ItemInput } from './itemSchema';
@@ -82,11 +82,7 @@ export function PhotoField({ neighbor, onTouch }: PhotoFieldProps): ReactElement
           ))}
         </FormRow>
       )}
-      {isExpanded && error !== null && (
-        <Text role="alert" variant="small" color="error">
-          {t(`itemForm.photo.${error}`)}
-        </Text>
-      )}
+      {isExpanded && error !== null && <AlertText>{t(`itemForm.photo.${error}`)}</AlertText>}
     </>
   );
 }

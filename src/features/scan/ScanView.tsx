@@ -5,7 +5,7 @@ import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -107,7 +107,6 @@ export function ScanView(): ReactElement {
       hasSheet={result !== null}
       sheet={<ScanResultSheet scanner={scanner} />}
     >
-      {isFocused && <StatusBar barStyle="light-content" />}
       {hasCamera && <Viewfinder color={getFrameColor(result)} showsHint={result === null} />}
       {!hasCamera && status !== 'loading' && result === null && (
         <CameraProblemView problem={status} onResolve={resolveProblem} />

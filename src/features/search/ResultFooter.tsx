@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../../components/AlertText';
 import { Button } from '../../components/Button';
 import { CoverTileRow, CoverTileSkeleton } from '../../components/CoverTile';
-import { Text } from '../../components/Text';
 import type { CoverGrid } from '../../responsive/coverGrid';
 import { GUTTER } from '../../theme/metrics';
 import type { SearchResults } from './useTitleSearch';
@@ -22,9 +22,9 @@ export function ResultFooter({ search, grid }: ResultFooterProps): ReactElement 
   if (search.nextPage === 'failed') {
     return (
       <View style={styles.failure}>
-        <Text role="alert" color="textSecondary" align="center">
+        <AlertText variant="body" color="textSecondary" align="center">
           {t('search.nextPageFailed')}
-        </Text>
+        </AlertText>
         <Button
           label={t('common.retry')}
           icon={RotateCw}
