@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { HttpStatus, Injectable } from '@nestjs/common';
+import { HttpStatus, Injectable, Logger } from '@nestjs/common';
 import { days } from '@nestjs/throttler';
 import { createUnauthorizedError } from '../auth/sessions.service.js';
 import { ApiError } from '../http/api-error.js';
+import { logError } from '../http/log-error.js';
 import { CoverStorage } from './cover-storage.js';
 import type { Cover } from './covers.dto.js';
 import { CoversRepository } from './covers.repository.js';
@@ -14,6 +15,8 @@ const UNREFERENCED_RETENTION_MS = days(7);
 
 @Injectable()
 export class CoversService {
+  private readonly logger = new Logger(CoversService.name);
+
   constructor(
     private readonly repository: CoversRepository,
     private readonly storage: CoverStorage,
@@ -36,7 +39,9 @@ export class CoversService {
   async deleteUnreferencedCovers(): Promise<void> {
     const cutoff = new Date(Date.now() - UNREFERENCED_RETENTION_MS);
     for (const id of await this.repository.findUnreferenced(cutoff)) {
-      await this.repository.deleteUnreferenced(id, cutoff, () => this.storage.deleteCover(id));
+      await this.repository
+        .deleteUnreferenced(id, cutoff, () => this.storage.deleteCover(id))
+        .catch((error) => logError(this.logger, 'cover_deletion_failed', error));
     }
   }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { TitleSummary } from '../catalog/catalog.dto.js';
+import { withPosterPath } from '../catalog/titles.repository.js';
 import { normalizeBarcode } from '../domain/barcode.js';
 import { GENRES } from '../domain/vocabulary.js';
 import { getImagePath } from '../images/image-path.js';
@@ -114,7 +115,6 @@ function respaceQuery(text: string, { title, originalTitle }: SearchRow): string
 }
 
 function toTitleSummary(row: SearchRow): TitleSummary {
-  const { id, title, originalTitle, year, mediaType } = row;
-  const posterUrl = getImagePath('titles', id, row.posterUrl);
-  return { id, title, originalTitle, year, mediaType, posterUrl };
+  const { id, title, originalTitle, year, mediaType, posterUrl } = row;
+  return withPosterPath({ id, title, originalTitle, year, mediaType, posterUrl });
 }

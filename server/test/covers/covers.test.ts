@@ -2,7 +2,8 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { days } from '@nestjs/throttler';
 import sharp from 'sharp';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { CoverStorage } from '../../src/covers/cover-storage.js';
 import { MAX_COVER_BYTES } from '../../src/domain/limits.js';
 import {
   createAccount,
@@ -117,6 +118,17 @@ describe('housekeeping', () => {
     await account.push(buildDeletion(item));
 
     expect(await getStoredKeysAfter(days(8))).toEqual([item.personalCoverKey]);
+  });
+
+  test('goes on after a file that cannot be deleted', async () => {
+    await Promise.all([account.uploadCover(), account.uploadCover()]);
+    const storage = api.app.get(CoverStorage);
+    const deleteCover = vi.spyOn(storage, 'deleteCover').mockRejectedValue(new Error('EACCES'));
+    onTestFinished(() => deleteCover.mockRestore());
+
+    await getStoredKeysAfter(days(8));
+
+    expect(deleteCover.mock.calls.filter(([id]) => id.userId === account.id)).toHaveLength(2);
   });
 
   test('removes an upload that no item uses on the eighth day, not before', async () => {
