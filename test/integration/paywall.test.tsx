@@ -105,3 +105,15 @@ test('unavailable offers load on retry', async () => {
 
   expect(await screen.findAllByRole('radio')).toHaveLength(3);
 });
+
+test('unavailable offers load when the device reconnects', async () => {
+  const { user, services } = await renderCollection([editions.duneBluray], { isOnline: false });
+  services.billing.setOutcome('unreachable');
+  await user.press(screen.getByRole('button', { name: 'Format, Premium feature' }));
+  await screen.findByText('Offers unavailable');
+
+  services.billing.setOutcome('purchased');
+  await act(async () => services.connectivity.setIsOnline(true));
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(3);
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { AlertText } from '../../components/AlertText';
+import { useRetryOnReconnect } from '../../api/useRetryOnReconnect';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import type { PremiumFeature } from '../../services/adSlot';
@@ -43,6 +44,7 @@ export function Paywall({ feature, onClose }: PaywallProps): ReactElement {
     queryFn: () => services.billing.getOffers(),
     enabled: isForSale,
   });
+  useRetryOnReconnect(offersQuery);
 
   const offers = sortOffers(getAvailableOffers(offersQuery.data ?? [], entitlement));
   const selectedOffer = offers.find((offer) => offer.plan === chosenPlan) ?? offers[0];

@@ -26,10 +26,9 @@ export const exportFile: Translation<typeof english> = {
     title: 'Le fichier n’a pas pu être partagé',
     message: 'Vérifiez l’espace libre de cet appareil et réessayez.',
   },
-  unreadable: 'Votre collection n’a pas pu être lue',
+  unreadable: 'Impossible de lire votre collection',
   empty: {
     title: 'Rien à exporter pour l’instant',
-    message:
-      'Dès que votre étagère aura des disques, vous pourrez les enregistrer ici en un fichier.',
+    message: 'Ajoutez des disques à votre étagère, puis exportez-les ici en un seul fichier.',
   },
 };

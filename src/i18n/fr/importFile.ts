@@ -2,7 +2,7 @@ import type { importFile as english } from '../en/importFile';
 import type { Translation } from '../translation';
 
 export const importFile: Translation<typeof english> = {
-  link: 'Importer d’une autre app',
+  link: 'Importer depuis une autre app',
   heading: 'Importer',
   fileType: 'CSV',
   pickAnother: 'Choisir un autre fichier',
@@ -11,11 +11,11 @@ export const importFile: Translation<typeof english> = {
     title: 'Retrouvez votre collection',
     message:
       'Exportez-la en CSV depuis votre app actuelle, puis choisissez le fichier. Rien à rescanner.',
-    apps: 'Lit les exports de',
+    apps: 'Exports compatibles',
     spreadsheet: 'Votre tableur',
     tips: {
       columns: 'Incluez codes-barres et formats pour un meilleur résultat',
-      preview: 'Vous voyez chaque ligne avant tout ajout',
+      preview: 'Vous vérifiez chaque ligne avant l’ajout',
       privacy: 'Notre serveur lit le fichier et n’en garde rien',
     },
     pick: 'Choisir un fichier CSV',
@@ -23,7 +23,7 @@ export const importFile: Translation<typeof english> = {
   },
   refusals: {
     too_large: {
-      title: 'Ce fichier est trop lourd',
+      title: 'Ce fichier est trop volumineux',
       message:
         'La limite est de {{maxMegabytes}}\u00a0Mo. Exportez-le sans les colonnes longues, comme les synopsis, ou découpez-le en plusieurs fichiers.',
     },
@@ -51,7 +51,7 @@ export const importFile: Translation<typeof english> = {
         'S’il est stocké en ligne, téléchargez-le sur cet appareil et choisissez-le à nouveau.',
     },
     offline: {
-      title: 'L’import demande une connexion',
+      title: 'L’import nécessite une connexion',
       message: 'Votre fichier est comparé au catalogue en ligne.',
     },
     busy: {
@@ -70,11 +70,11 @@ export const importFile: Translation<typeof english> = {
       both: 'Ce fichier n’a ni code-barres ni format',
     },
     advice:
-      'Un nouvel export avec ces deux colonnes retrouvera mieux vos éditions exactes. Vous pouvez aussi continuer avec ce fichier.',
-    format_one: '{{count, number}} ligne n’a pas de format. Lequel est-ce\u00a0?',
+      'Un nouvel export avec ces deux colonnes permettra de retrouver vos éditions exactes. Vous pouvez aussi continuer avec ce fichier.',
+    format_one: '{{count, number}} ligne n’a pas de format. Lequel choisir\u00a0?',
     format_other: '{{count, number}} lignes n’ont pas de format. En choisir un pour toutes\u00a0?',
     noFormat: 'Ne pas importer ces lignes',
-    date: 'Quel jour est le {{date}} dans votre fichier\u00a0?',
+    date: 'Dans votre fichier, que signifie {{date}}\u00a0?',
     day_first: 'Jour en premier',
     month_first: 'Mois en premier',
     noDate: 'Laisser ces dates vides',
@@ -112,7 +112,7 @@ export const importFile: Translation<typeof english> = {
     title: 'Trouvé par son titre et son format',
   },
   linkedTo: 'Lié à {{titles}}',
-  unlinked: 'Lié à aucun titre du catalogue',
+  unlinked: 'Non lié au catalogue',
   repeats: 'Même disque qu’à la ligne {{line}}',
   matches: {
     certain: 'Déjà dans votre collection',
@@ -120,7 +120,7 @@ export const importFile: Translation<typeof english> = {
     possible: 'Vous l’avez peut-être déjà\u00a0: {{item}}',
     other_edition: 'Vous l’avez aussi dans {{item}}',
     hidden:
-      'Il est sur cet appareil, hors de votre compte. Vous pouvez l’y ajouter dans les réglages.',
+      'Il est sur cet appareil, hors de votre compte. Vous pouvez l’y ajouter dans les Réglages.',
   },
   reasons: {
     extra_cells:
@@ -153,13 +153,13 @@ export const importFile: Translation<typeof english> = {
     title: 'Lequel est le vôtre\u00a0?',
     message:
       'La ligne {{line}} indique «\u00a0{{title}}\u00a0». Une fois le titre lié, le scan reconnaît ses autres éditions.',
-    none: 'Aucun de ceux-ci',
+    none: 'Aucun de ces titres',
   },
   add_one: 'Ajouter {{count, number}} disque',
   add_other: 'Ajouter {{count, number}} disques',
   saving: {
     title: 'Votre étagère se remplit',
-    message: 'Gardez l’app ouverte. Vos disques sont ajoutés tous ensemble, à la fin.',
+    message: 'Gardez l’app ouverte. Vos disques seront tous ajoutés à la fin.',
     downloading: 'Chargement des autres éditions, pour scanner sans réseau',
     preparing: 'Préparation de vos disques',
     committing: 'Enregistrement',
@@ -174,8 +174,8 @@ export const importFile: Translation<typeof english> = {
     title_other: '{{count, number}} disques ajoutés',
     linked_one: '{{count, number}} lié au catalogue',
     linked_other: '{{count, number}} liés au catalogue',
-    unlinked_one: '{{count, number}} sans titre du catalogue',
-    unlinked_other: '{{count, number}} sans titre du catalogue',
+    unlinked_one: '{{count, number}} non lié au catalogue',
+    unlinked_other: '{{count, number}} non liés au catalogue',
     omitted_one: '{{count, number}} ligne non ajoutée',
     omitted_other: '{{count, number}} lignes non ajoutées',
     details: {
