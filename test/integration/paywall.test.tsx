@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { editions } from '../support/fixtures';
 import { renderCollection } from '../support/renderCollection';
 

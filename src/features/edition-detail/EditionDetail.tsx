@@ -35,6 +35,8 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
   const { formatPrice, formatDate } = useFormatters();
   const { isTablet, hasRail } = useLayout();
   const isCoverBesideTitle = hasRail && onBack !== undefined;
+  // Beside the cover, the backdrop is too strong for secondary text.
+  const subtitleColor = isCoverBesideTitle ? 'text' : 'textSecondary';
   const { edition, purchasePriceCents, purchaseDate } = item;
   // The grid's size is already cached, so the cover also shows with no connection.
   const coverUri = useCoverUri(
@@ -64,7 +66,7 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
               {edition.title}
             </Text>
             {edition.editionName !== null && edition.editionName !== edition.title && (
-              <Text color="textSecondary" align="center">
+              <Text color={subtitleColor} align="center">
                 {edition.editionName}
               </Text>
             )}
@@ -72,7 +74,7 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
               {edition.includedFormats.map((format) => (
                 <FormatBadge key={format} format={format} />
               ))}
-              <Text variant="caption" color="textSecondary">
+              <Text variant="caption" color={subtitleColor}>
                 {joinDetails([
                   edition.year,
                   t('collection.ownedCount', { quantity: item.quantity }),
@@ -80,7 +82,6 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
               </Text>
             </View>
           </View>
-          <ItemSyncStatus item={item} />
           <FigureRow>
             <FigureCard
               label={t('editionDetail.paid')}
@@ -91,6 +92,7 @@ export function EditionDetail({ item, onEdit, onBack }: EditionDetailProps): Rea
           </FigureRow>
         </View>
       </View>
+      <ItemSyncStatus item={item} />
       <ItemFacts item={item} />
       {edition.includedTitles.length > 0 && (
         <View style={styles.section}>

@@ -35,21 +35,19 @@ function PlanRow(): ReactElement {
   const isPremium = useIsPremium();
   const { plan, state, expiresAt } = useStore(useRuntime().entitlementStore).entitlement;
 
-  function describePeriod(): { value?: string; description?: string } {
-    if (expiresAt === null) return isPremium ? { value: t('settings.plan.neverExpires') } : {};
+  function describePeriod(): string | undefined {
+    if (expiresAt === null) return isPremium ? t('settings.plan.neverExpires') : undefined;
     const date = formatShortDate(expiresAt);
-    if (!isPremium) return { value: t('settings.plan.ended', { date }) };
-    if (state === 'grace') return { description: t('settings.plan.grace', { date }) };
-    return {
-      value: t(state === 'trial' ? 'settings.plan.trialEnds' : 'settings.plan.renews', { date }),
-    };
+    if (!isPremium) return t('settings.plan.ended', { date });
+    if (state === 'grace') return t('settings.plan.grace', { date });
+    return t(state === 'trial' ? 'settings.plan.trialEnds' : 'settings.plan.renews', { date });
   }
 
   return (
     <ListRow
       icon={Crown}
       label={t(`settings.plan.${isPremium ? plan : 'none'}`)}
-      {...describePeriod()}
+      description={describePeriod()}
       onPress={() => navigation.navigate('Paywall')}
     />
   );
