@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListCard } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
@@ -44,8 +44,7 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
         />
       </ListCard>
       {deletion.hasFailed && (
-        <Banner
-          tone="error"
+        <ErrorBanner
           icon={CircleAlert}
           title={t('account.deletion.failedTitle')}
           message={t('account.deletion.failedMessage')}

@@ -6,7 +6,7 @@ import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -53,8 +53,7 @@ export function ExportSummary({ overview }: { overview: ExportOverview }): React
       </ScreenScrollView>
       <ActionFooter>
         {share.hasFailed && (
-          <Banner
-            tone="error"
+          <ErrorBanner
             icon={CircleAlert}
             title={t('exportFile.failed.title')}
             message={t('exportFile.failed.message')}

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Button } from '../../components/Button';
 import { useDiscardPrompt } from '../item-form/useDiscardPrompt';
 import { useWriteGate } from '../offline/WriteGate';
@@ -49,8 +49,7 @@ export function ImportReview({
       <PreviewList choices={choices} />
       <ActionFooter>
         {state.failure !== null && (
-          <Banner
-            tone="error"
+          <ErrorBanner
             icon={CircleAlert}
             title={t('importFile.failures.title')}
             message={t(`importFile.failures.${state.failure}`)}

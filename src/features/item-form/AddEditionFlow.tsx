@@ -5,7 +5,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Edition } from '../../api/types';
-import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import type { SheetProps } from '../../components/SheetContent';
@@ -74,7 +74,7 @@ export function AddEditionFlow({
         onClose={onClose}
         footer={<Button label={t('common.retry')} onPress={state.retryCheck} />}
       >
-        <Banner tone="error" icon={CircleAlert} title={t('ownership.checkFailed')} />
+        <ErrorBanner icon={CircleAlert} title={t('ownership.checkFailed')} />
       </Container>
     );
   }
