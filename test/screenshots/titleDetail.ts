@@ -4,9 +4,8 @@ import { buildEdition, buildTitle } from '../support/factories';
 const TITLE_ROUTE = '**/catalog/titles/*-*';
 
 async function openTitle({ page, t }: Scene, text: string, name: RegExp) {
+  // Pressing the current tab also returns to its first screen.
   await page.getByRole('tab', { name: t('common.tabs.search') }).click();
-  const backButton = page.getByRole('button', { name: t('common.back') });
-  if (await backButton.isVisible()) await backButton.click();
   await page.getByRole('searchbox').last().fill(text);
   await page.getByRole('button', { name }).click();
 }

@@ -44,6 +44,6 @@ export function describeItem(t: TFunction, { edition, quantity }: OwnedItem): st
   return joinDetails([
     edition.title,
     edition.editionName !== edition.title && edition.editionName,
-    `${describeFormats(t, edition)}\u00a0×${quantity}`,
+    `${describeFormats(t, edition)} ×${quantity}`,
   ]);
 }
