@@ -5,6 +5,9 @@ import { type RefObject, useEffect, useRef } from 'react';
 import type { CoverGrid } from '../responsive/coverGrid';
 import { useTileHeight } from './CoverTile';
 
+/** Layout and scroll events round a width differently. */
+const WIDTH_TOLERANCE = 2;
+
 interface GridScroll {
   scrollToItem: (itemIndex: number) => void;
   /** For a FlashList of row indexes whose `key` changes with `columnCount`. */
@@ -19,6 +22,7 @@ export function useGridScroll(
   { columnCount, coverWidth }: CoverGrid,
   rowCount: number,
   contentKey: unknown,
+  listWidth: number,
 ): GridScroll {
   const listRef = useRef<FlashListRef<number>>(null);
   const firstVisibleItemIndex = useRef(0);
@@ -47,7 +51,9 @@ export function useGridScroll(
       onLoad: () => {
         if (firstVisibleItemIndex.current > 0) scrollToItem(firstVisibleItemIndex.current);
       },
-      onScroll: () => {
+      onScroll: ({ nativeEvent }) => {
+        // A resize moves the list before the grid has its new columns. That is not the user's position.
+        if (Math.abs(nativeEvent.layoutMeasurement.width - listWidth) > WIDTH_TOLERANCE) return;
         firstVisibleItemIndex.current =
           (listRef.current?.getFirstVisibleIndex() ?? 0) * columnCount;
       },

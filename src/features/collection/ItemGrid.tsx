@@ -46,7 +46,7 @@ export function ItemGrid({
     [rowCount],
   );
   // By value: a purchase swaps the filters for an equal object, and must not move the grid.
-  const { listProps, scrollToItem } = useGridScroll(grid, rowCount, hashKey([query]));
+  const { listProps, scrollToItem } = useGridScroll(grid, rowCount, hashKey([query]), width);
 
   function scrollToInitial(initial: string): void {
     findInitialOffset(database, query, initial).then(scrollToItem, (error: unknown) =>

@@ -32,7 +32,7 @@ export function ResultGrid({
     () => Array.from({ length: Math.ceil(results.length / columnCount) }, (_, index) => index),
     [results, columnCount],
   );
-  const { listProps } = useGridScroll(grid, rowCount, search.queryHash);
+  const { listProps } = useGridScroll(grid, rowCount, search.queryHash, width);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {
