@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useMeasuredSize } from '../../responsive/useMeasuredSize';
 import { useServices } from '../../state/hooks';
 import { createStyles } from '../../theme/createStyles';
-import { radii } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, radii } from '../../theme/metrics';
 
 export const ALPHABET_INDEX_WIDTH = 28;
 
@@ -109,7 +109,8 @@ const useStyles = createStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   track: {
-    width: ALPHABET_INDEX_WIDTH,
+    width: MIN_TOUCH_SIZE,
+    paddingLeft: MIN_TOUCH_SIZE - ALPHABET_INDEX_WIDTH,
     flex: 1,
     maxHeight: INITIALS.length * MAX_LETTER_HEIGHT,
     userSelect: 'none',
@@ -119,7 +120,7 @@ const useStyles = createStyles((colors) => ({
   letter: { position: 'absolute', left: 0, right: 0, fontSize: 10.5, lineHeight: LETTER_HEIGHT },
   bubble: {
     position: 'absolute',
-    right: 48,
+    right: 56,
     width: 52,
     height: 52,
     marginTop: -26,
