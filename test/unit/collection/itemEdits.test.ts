@@ -8,6 +8,7 @@ import {
 import { findItem } from '../../../src/database/itemQueries';
 import { buildSaveItems } from '../../../src/database/itemRows';
 import { countListedItems } from '../../../src/database/listing';
+import { createTestDatabase } from '../../support/database';
 import { buildEdition } from '../../support/factories';
 import { editions } from '../../support/fixtures';
 import { openCollection } from '../../support/ownedItems';
@@ -29,6 +30,20 @@ test('an added item reads back with every field', async () => {
     ...fields,
     edition: editions.duneBluray,
   });
+});
+
+test('a save that is interrupted before its commit leaves no row', async () => {
+  const connection = await createTestDatabase();
+  const database = await openCollection([], connection);
+  const { executeBatch } = connection;
+  connection.executeBatch = (statements) =>
+    executeBatch([...statements, { sql: 'DELETE FROM interruption' }]);
+
+  await expect(addItem(database, editions.duneBluray)).rejects.toThrow('interruption');
+
+  expect(
+    await connection.query('SELECT id FROM editions UNION SELECT id FROM collection_items'),
+  ).toEqual([]);
 });
 
 test('two concurrent adds of one edition make one item', async () => {
