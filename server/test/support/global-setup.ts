@@ -3,6 +3,9 @@ import type { TestProject } from 'vitest/node';
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { getDatabaseUrl, runAdminQuery } from './postgres.js';
 
+/** Concurrent drops share one checkpoint, but each takes one of PostgreSQL's 100 connections. */
+const DROP_BATCH_SIZE = 20;
+
 declare module 'vitest' {
   interface ProvidedContext {
     templateDatabaseName: string;
@@ -19,8 +22,11 @@ export async function setup(project: TestProject) {
   return async function dropTestDatabases() {
     const query = 'SELECT datname FROM pg_database WHERE starts_with(datname, $1)';
     const { rows } = await runAdminQuery(query, [name]);
-    await Promise.all(
-      rows.map((row) => runAdminQuery(`DROP DATABASE ${row.datname} WITH (FORCE)`)),
-    );
+    while (rows.length > 0) {
+      const batch = rows.splice(0, DROP_BATCH_SIZE);
+      await Promise.all(
+        batch.map((row) => runAdminQuery(`DROP DATABASE ${row.datname} WITH (FORCE)`)),
+      );
+    }
   };
 }
