@@ -17,7 +17,9 @@ defineScene('hosted sign-in', {}, async ({ page, stack, capture }) => {
   await capture('code-invalid');
   await page.goto(`${stack.realApiUrl}/auth/sign-in?redirect_uri=unknown`);
   await capture('invalid-link');
+  // The inbox reloads itself every few seconds. A 204 leaves the loaded page in place.
   await page.goto(stack.inboxUrl);
+  await page.route(page.url(), (route) => route.fulfill({ status: 204 }));
   const row = page.getByRole('listitem').filter({ hasText: 'collector@example.com' });
   await row.getByRole('link').first().click();
   await capture('email');
